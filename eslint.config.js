@@ -1,0 +1,58 @@
+const { readdirSync, existsSync } = require("node:fs");
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
+const globals = require("globals");
+
+/** An app's folders from the top down. Each may import only those after it. */
+const LAYERS = ["navigation", "screens", "components", "hooks", "state", "api", "db"];
+const TESTS = ["**/*.test.*", "**/tests/**", "e2e/**", "bench/**"];
+const TEACHER = ["./index.ts", "./App.tsx", "./src"];
+
+function appZones(root) {
+  const src = (folder) => `${root}/src/${folder}`;
+  const screens = existsSync(src("screens")) ? readdirSync(src("screens")) : [];
+  return [
+    ...LAYERS.map((layer, depth) => ({
+      target: src(layer),
+      from: [`${root}/App.tsx`, src("device"), ...LAYERS.slice(0, depth).map(src)],
+    })),
+    { target: `${root}/App.tsx`, from: src("device") },
+    ...screens.map((screen) => ({
+      target: src(`screens/${screen}`),
+      from: src("screens"),
+      except: [`./${screen}`],
+    })),
+  ];
+}
+
+const zones = [
+  ...appZones("."),
+  ...appZones("./helper"),
+  { target: TEACHER, from: ["./helper", "./services", "./dev"] },
+  { target: "./helper", from: [...TEACHER, "./services", "./dev"] },
+  { target: "./services", from: [...TEACHER, "./helper", "./packages/ui", "./dev"] },
+  { target: "./packages", from: [...TEACHER, "./helper", "./services", "./dev"] },
+  { target: "./packages/core", from: "./packages/ui" },
+];
+
+module.exports = defineConfig([
+  globalIgnores(["**/dist", "**/.expo", "**/migrations", "test-results", "playwright-report"]),
+  expo,
+  {
+    settings: { "import/resolver": { typescript: true }, "import/ignore": ["node_modules"] },
+    rules: { "import/no-cycle": ["error", { ignoreExternal: true }] },
+  },
+  { ignores: TESTS, rules: { "import/no-restricted-paths": ["error", { zones }] } },
+  {
+    files: ["packages/core/**"],
+    ignores: TESTS,
+    rules: {
+      "import/no-nodejs-modules": "error",
+      "no-restricted-imports": ["error", { patterns: [{ regex: "^@?(react|expo)\\b" }] }],
+    },
+  },
+  {
+    files: [...TESTS, "**/*.config.js"],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+]);

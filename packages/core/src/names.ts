@@ -1,0 +1,39 @@
+import { countGraphemes } from "unicode-segmenter/grapheme";
+
+/** What pasting drags along unseen: zero-width spaces, direction overrides, half characters. */
+const STRAY = /[\u200b\u2060\ufeff\u202a-\u202e\u2066-\u2069]/g;
+const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+const GAPS = /[\s\x00-\x1f\x7f-\x9f]+/g;
+/** Joiners and selectors shape their neighbours, so names keep them and comparisons skip them. */
+const SHAPING = /[\u00ad\u200c-\u200f\ufe00-\ufe0f]/g;
+/** The longest emoji take 15 code units; more than this is a pile of combining marks. */
+const UNITS_PER_CHARACTER = 16;
+
+/** A name as it is stored: trimmed, with each run of white space folded to one space. */
+export const tidyName = (typed: string) =>
+  typed
+    .replace(SURROGATES, (units) => (units.length === 2 ? units : ""))
+    .replace(STRAY, "")
+    .replace(GAPS, " ")
+    .trim();
+
+/** Equal for names that a teacher would call the same: 7B, 7b and ７Ｂ. */
+export const nameKey = (name: string) =>
+  tidyName(name.normalize("NFKC").replace(SHAPING, "")).toUpperCase().toLowerCase();
+
+export function visibleLength(typed: string): number {
+  const name = tidyName(typed);
+  if (nameKey(name) === "") return 0;
+  return Math.max(countGraphemes(name), Math.ceil(name.length / UNITS_PER_CHARACTER));
+}
+
+export function findClash(name: string, taken: readonly string[]): string | undefined {
+  const key = nameKey(name);
+  return taken.find((other) => nameKey(other) === key);
+}
+
+/** Each of `names` once, in order, without those already `taken`. */
+export function freshNames(names: readonly string[], taken: readonly string[]): string[] {
+  const seen = new Set(taken.map(nameKey));
+  return names.filter((name) => !seen.has(nameKey(name)) && seen.add(nameKey(name)));
+}

@@ -1,0 +1,82 @@
+import { seatNumbers, type Roster } from "./roster";
+
+/** In the order that a tap steps through them. */
+export const STATUSES = ["notSubmitted", "submitted", "late", "excused"] as const;
+export type Status = (typeof STATUSES)[number];
+export type SeatState = Status | "vacant";
+
+/**
+ * A roster and its marks in one value: the first letter of each seat's state, from seat 1 up.
+ * "svl" is three seats: submitted, vacant, late. No mark can sit on a vacant or unknown seat,
+ * and two values are equal exactly when `===` says so. The databases store this form.
+ */
+export type Seats = string;
+
+const STATE_BY_LETTER: Record<string, SeatState> = {
+  n: "notSubmitted",
+  s: "submitted",
+  l: "late",
+  e: "excused",
+  v: "vacant",
+};
+
+export const packSeats = (states: readonly SeatState[]): Seats =>
+  states.map((state) => state[0]).join("");
+
+export const seatStates = (seats: Seats): SeatState[] =>
+  seats.split("").map((letter) => STATE_BY_LETTER[letter]!);
+
+export const blankSeats = ({ studentCount, vacantSeats }: Roster): Seats =>
+  packSeats(
+    seatNumbers(studentCount).map((seat) => (vacantSeats.includes(seat) ? "vacant" : "notSubmitted")),
+  );
+
+export function seatsIn(seats: Seats, state: SeatState): number[] {
+  const found = [];
+  for (let index = 0; index < seats.length; index++) {
+    if (seats[index] === state[0]) found.push(index + 1);
+  }
+  return found;
+}
+
+export const rosterOf = (seats: Seats): Roster => ({
+  studentCount: seats.length,
+  vacantSeats: seatsIn(seats, "vacant"),
+});
+
+export const hasRoster = (seats: Seats, roster: Roster) =>
+  blankSeats(rosterOf(seats)) === blankSeats(roster);
+
+/** Whether a student sat there: the seat exists and is not vacant. */
+export const isOccupied = (seats: Seats, seat: number) => (seats[seat - 1] ?? "v") !== "v";
+
+export function stepSeat(seats: Seats, seat: number, direction: 1 | -1): Seats {
+  return packSeats(
+    seatStates(seats).map((state, index) =>
+      index === seat - 1 && state !== "vacant"
+        ? STATUSES.at((STATUSES.indexOf(state) + direction) % STATUSES.length)!
+        : state,
+    ),
+  );
+}
+
+/** Late and excused seats keep their marks. */
+export const submitRemaining = (seats: Seats): Seats => seats.replaceAll("n", "s");
+
+/** Carries marks over to another roster, and lists those that have no seat there. */
+export function reseat(seats: Seats, roster: Roster) {
+  const before = seatStates(seats);
+  const after = packSeats(
+    seatStates(blankSeats(roster)).map((state, index) =>
+      state !== "vacant" && isOccupied(seats, index + 1) ? before[index]! : state,
+    ),
+  );
+  const dropped = before
+    .map((state, index) => ({ seat: index + 1, state }))
+    .filter(({ state }) => state !== "vacant" && state !== "notSubmitted")
+    .filter(({ seat }) => !isOccupied(after, seat));
+  return { seats: after, dropped };
+}
+
+export const differingSeats = (a: Seats, b: Seats) =>
+  seatNumbers(Math.max(a.length, b.length)).filter((seat) => a[seat - 1] !== b[seat - 1]);

@@ -1,0 +1,16 @@
+import { seatStates, type Seats, type SeatState } from "./seats";
+
+export interface Tally extends Record<SeatState, number> {
+  active: number;
+  /** Submitted ÷ active seats as a whole percentage, halves rounded up. */
+  rate: number;
+}
+
+/** The counts behind every screen and the export. */
+export function tally(seats: Seats): Tally {
+  const counts = { notSubmitted: 0, submitted: 0, late: 0, excused: 0, vacant: 0 };
+  for (const state of seatStates(seats)) counts[state]++;
+  const active = seats.length - counts.vacant;
+  // Multiplying first keeps halves exact: 23 / 40 * 100 is 57.49999999999999.
+  return { ...counts, active, rate: Math.round((counts.submitted * 100) / active) };
+}
