@@ -54,5 +54,7 @@ module.exports = defineConfig([
   {
     files: [...TESTS, "**/*.config.js"],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    // Playwright reads a fixture's needs from its first parameter, even when it has none.
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
   },
 ]);

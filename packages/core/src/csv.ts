@@ -7,7 +7,16 @@ import { keepAsText } from "./spreadsheet";
 import { tally } from "./tally";
 
 const COLUMNS = [
-  "Date", "Class", "Subject", "Active seats", "Submitted", "Late", "Excused", "Not submitted", "Rate (%)", "Source",
+  "Date",
+  "Class",
+  "Subject",
+  "Active seats",
+  "Submitted",
+  "Late",
+  "Excused",
+  "Not submitted",
+  "Rate (%)",
+  "Source",
 ];
 
 /** One row per record, by date and then in the order of `subjects`. See docs/csv.md. */
@@ -17,18 +26,24 @@ export function recordsToCsv(
   records: readonly CheckRecord[],
 ): string {
   const classCell = keepAsText(className);
-  const seats = seatNumbers(records.reduce((most, record) => Math.max(most, record.seats.length), 0));
+  const seats = seatNumbers(
+    records.reduce((most, record) => Math.max(most, record.seats.length), 0),
+  );
   const subjectCells = new Map(
     subjects.map(({ id, name }, position) => [id, { position, text: keepAsText(name) }]),
   );
   const rows = records
     .map((record) => ({ ...record, subject: subjectCells.get(record.subjectId)! }))
-    .sort((a, b) => (a.date === b.date ? a.subject.position - b.subject.position : a.date < b.date ? -1 : 1))
+    .sort((a, b) =>
+      a.date === b.date ? a.subject.position - b.subject.position : a.date < b.date ? -1 : 1,
+    )
     .map((record) => {
       const { active, submitted, late, excused, notSubmitted, rate } = tally(record.seats);
       const words = seatStates(record.seats).map((state) => STATE_WORDS[state]);
       return [
-        record.date, classCell, record.subject.text,
+        record.date,
+        classCell,
+        record.subject.text,
         ...[active, submitted, late, excused, notSubmitted, rate],
         record.source,
         ...seats.map((seat) => words[seat - 1]),

@@ -44,6 +44,18 @@ export interface CheckRecord extends Slot {
   seats: Seats;
 }
 
+export interface Entities {
+  class: ClassRoom;
+  subject: Subject;
+  record: CheckRecord;
+}
+
+/** Parents before their children. */
+export const KINDS = ["class", "subject", "record"] as const;
+export type Kind = keyof Entities;
+/** The kinds that have a name and a place in a list. */
+export type ListedKind = Exclude<Kind, "record">;
+
 export const newId = (): string => v4();
 
 /** The same on every device, so that two phones' checks of one slot are one record. */
@@ -52,7 +64,11 @@ export const recordIdOf = ({ classId, subjectId, date }: Slot): string =>
 
 export const slotOf = ({ classId, subjectId, date }: Slot): Slot => ({ classId, subjectId, date });
 
-export const makeRecord = (slot: Slot, seats: Seats, source: CheckRecord["source"]): CheckRecord => ({
+export const makeRecord = (
+  slot: Slot,
+  seats: Seats,
+  source: CheckRecord["source"],
+): CheckRecord => ({
   id: recordIdOf(slot),
   ...slotOf(slot),
   source,

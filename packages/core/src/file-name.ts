@@ -18,7 +18,11 @@ function namePart(name: string, fallback: string): string {
 }
 
 /** "7-B_Math_2025-03.csv" for a month, "7-B_all-subjects_2025-03-15_to_2025-04-10.csv" otherwise. */
-export function csvFileName(className: string, subjectName: string | null, range: DayRange): string {
+export function csvFileName(
+  className: string,
+  subjectName: string | null,
+  range: DayRange,
+): string {
   const month = monthAround(range.start);
   const wholeMonth = month.start === range.start && month.end === range.end;
   const period = wholeMonth ? range.start.slice(0, 7) : `${range.start}_to_${range.end}`;

@@ -1,7 +1,7 @@
-import { array, number, object, string } from "yup";
+import { array, lazy, number, object, string } from "yup";
 import { countDays, type DayRange } from "./days";
 import { MAX_CLASS_NAME, MAX_EXPORT_DAYS, MAX_STUDENTS, MAX_SUBJECT_NAME } from "./limits";
-import { findClash, visibleLength } from "./names";
+import { findClash, tidyName, visibleLength } from "./names";
 import { countActive, parseStudentCount } from "./roster";
 
 const NAME_LIMITS = { class: MAX_CLASS_NAME, subject: MAX_SUBJECT_NAME };
@@ -13,7 +13,8 @@ export const nameRule = (kind: keyof typeof NAME_LIMITS, taken: readonly string[
     const length = visibleLength(typed);
     const limit = NAME_LIMITS[kind];
     if (length === 0) return refuse(`Enter a ${kind} name.`);
-    if (length > limit) return refuse(`A ${kind} name has at most ${limit} characters. This has ${length}.`);
+    if (length > limit)
+      return refuse(`A ${kind} name has at most ${limit} characters. This has ${length}.`);
     const clash = findClash(typed, taken);
     return clash === undefined || refuse(`There is already a ${kind} called “${clash}”.`);
   });
@@ -21,6 +22,9 @@ export const nameRule = (kind: keyof typeof NAME_LIMITS, taken: readonly string[
 export const classForm = (takenNames: readonly string[]) =>
   object({
     name: nameRule("class", takenNames),
+    subjectName: lazy((typed = "", { parent }) =>
+      tidyName(typed) ? nameRule("subject", parent.subjects) : string(),
+    ),
     studentCount: string().test(
       "count",
       `Enter a whole number from 1 to ${MAX_STUDENTS}.`,
@@ -43,7 +47,8 @@ export const exportForm = object({
   end: string().test((_, { parent, createError }) => {
     if (parent.mode !== "range") return true;
     const days = countDays(parent as DayRange);
-    if (days < 1) return createError({ message: "The start date must be on or before the end date." });
+    if (days < 1)
+      return createError({ message: "The start date must be on or before the end date." });
     const message = `A range covers at most ${MAX_EXPORT_DAYS} days. This one has ${days}.`;
     return days <= MAX_EXPORT_DAYS || createError({ message });
   }),

@@ -24,13 +24,18 @@ export function nameSeats(numbers: readonly number[]): string {
     if (runs.at(-1)?.at(-1) === seat - 1) runs.at(-1)!.push(seat);
     else runs.push([seat]);
   }
-  const list = runs.flatMap((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run.map(String)));
+  const list = runs.flatMap((run) =>
+    run.length > 2 ? `${run[0]}–${run.at(-1)}` : run.map(String),
+  );
   return `${numbers.length === 1 ? "seat" : "seats"} ${list.join(", ")}`;
 }
 
 /** "30 students · 2 vacant" */
 export const describeRoster = ({ studentCount, vacantSeats }: Roster) =>
-  dotted(counted(studentCount, "student"), vacantSeats.length > 0 && `${vacantSeats.length} vacant`);
+  dotted(
+    counted(studentCount, "student"),
+    vacantSeats.length > 0 && `${vacantSeats.length} vacant`,
+  );
 
 /** "20/28 (71%)" */
 export function describeScore(seats: Seats): string {

@@ -5,7 +5,8 @@ export interface Roster {
   vacantSeats: number[];
 }
 
-export const seatNumbers = (count: number) => Array.from({ length: count }, (_, index) => index + 1);
+export const seatNumbers = (count: number) =>
+  Array.from({ length: count }, (_, index) => index + 1);
 
 /** The roster as it is saved: vacancies in order, and none above the count. */
 export const fitRoster = ({ studentCount, vacantSeats }: Roster): Roster => ({

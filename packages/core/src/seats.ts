@@ -28,7 +28,9 @@ export const seatStates = (seats: Seats): SeatState[] =>
 
 export const blankSeats = ({ studentCount, vacantSeats }: Roster): Seats =>
   packSeats(
-    seatNumbers(studentCount).map((seat) => (vacantSeats.includes(seat) ? "vacant" : "notSubmitted")),
+    seatNumbers(studentCount).map((seat) =>
+      vacantSeats.includes(seat) ? "vacant" : "notSubmitted",
+    ),
   );
 
 export function seatsIn(seats: Seats, state: SeatState): number[] {

@@ -10,7 +10,10 @@ const NOT_TEXT = [
   /^(true|false)$/i,
   /^#(n\/a|[a-z/0]+[!?])$/i,
   // A number: 007, 3.10, 1E3, 71%, $5, (7).
-  new RegExp(`^\\(?(${CURRENCY}|%)? ?-?[.,]?\\d[\\d.,]*(e[+-]?\\d+)? ?(${CURRENCY}|[%-])?\\)?$`, "i"),
+  new RegExp(
+    `^\\(?(${CURRENCY}|%)? ?-?[.,]?\\d[\\d.,]*(e[+-]?\\d+)? ?(${CURRENCY}|[%-])?\\)?$`,
+    "i",
+  ),
   // A date, fraction or time in figures: 7-1, 1 1/2, 9:30 pm, 2025-03-04T10:00, 7 A.
   /^\d+(( ?[-/.:] ?| )\d+)+(t[\d:.]+z?|[.:]| ?[ap]m| [ap])?$/i,
   /^\d{1,2}(:| ?[ap]m| [ap])$/i,

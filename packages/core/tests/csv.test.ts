@@ -21,15 +21,35 @@ test("the sample export matches byte for byte", () => {
     .map((record) => ({
       ...record,
       subjectId: record.subject,
-      seats: packSeats(seatNumbers(record.studentCount).map((seat) => record.marks[seat] ?? "vacant")),
+      seats: packSeats(
+        seatNumbers(record.studentCount).map((seat) => record.marks[seat] ?? "vacant"),
+      ),
     }));
-  const csv = recordsToCsv(sample.class, sample.subjects.map((name) => ({ id: name, name })), records);
+  const csv = recordsToCsv(
+    sample.class,
+    sample.subjects.map((name) => ({ id: name, name })),
+    records,
+  );
   expect(Buffer.from(csv)).toEqual(readFileSync("tests/fixtures/export-sample.csv"));
 });
 
 test.each([
   ...names.unchanged,
-  ...["7A", "7E", "7P", "3-1A", "7(1)", "May", "Marketing 1", "P5", "1st", "3年2班", "C++", "#1", "0"],
+  ...[
+    "7A",
+    "7E",
+    "7P",
+    "3-1A",
+    "7(1)",
+    "May",
+    "Marketing 1",
+    "P5",
+    "1st",
+    "3年2班",
+    "C++",
+    "#1",
+    "0",
+  ],
 ])("%s is left as it is", (name) => expect(keepAsText(name)).toBe(name));
 
 test.each([
@@ -53,8 +73,12 @@ test("any name stays in its own cell, and no cell starts a formula", () => {
 });
 
 test("the file is named for its class, subject and range", () => {
-  expect(csvFileName("7/B", "Math", { start: "2025-03-01", end: "2025-03-31" })).toBe("7-B_Math_2025-03.csv");
-  expect(csvFileName("三年二班", null, sample.range)).toBe("三年二班_all-subjects_2025-03-15_to_2025-04-10.csv");
+  expect(csvFileName("7/B", "Math", { start: "2025-03-01", end: "2025-03-31" })).toBe(
+    "7-B_Math_2025-03.csv",
+  );
+  expect(csvFileName("三年二班", null, sample.range)).toBe(
+    "三年二班_all-subjects_2025-03-15_to_2025-04-10.csv",
+  );
   expect(csvFileName("../..", "50% [b]", sample.range)).toMatch(/^class_50-b_/);
 });
 

@@ -1,5 +1,13 @@
 import { fc } from "../../../tests/support/properties";
-import { countDays, dayOf, describeDay, isDay, monthAround, shiftDay, shiftMonth } from "../src/days";
+import {
+  countDays,
+  dayOf,
+  describeDay,
+  isDay,
+  monthAround,
+  shiftDay,
+  shiftMonth,
+} from "../src/days";
 import { exportForm } from "../src/forms";
 
 test.each([
@@ -33,12 +41,18 @@ describe.each(["Asia/Taipei", "America/Los_Angeles", "America/Santiago"])("in %s
 });
 
 test("months keep to their own length", () => {
-  expect(monthAround(shiftMonth("2024-01-31", 1))).toEqual({ start: "2024-02-01", end: "2024-02-29" });
+  expect(monthAround(shiftMonth("2024-01-31", 1))).toEqual({
+    start: "2024-02-01",
+    end: "2024-02-29",
+  });
 });
 
-test.each(["2025-02-30", "2025-13-01", "2025-3-4", "2025-03-04T00:00", ""])("%p is no day", (text) => {
-  expect(isDay(text)).toBe(false);
-});
+test.each(["2025-02-30", "2025-13-01", "2025-3-4", "2025-03-04T00:00", ""])(
+  "%p is no day",
+  (text) => {
+    expect(isDay(text)).toBe(false);
+  },
+);
 
 test("a day is described from today", () => {
   expect(describeDay("2025-03-04", "2025-03-04")).toBe("Today, 4 March");

@@ -3,8 +3,10 @@ import { classForm, subjectForm } from "../src/forms";
 import { freshNames, tidyName } from "../src/names";
 import { fitRoster, parseStudentCount } from "../src/roster";
 
-const form = (fields, taken = []) => () =>
-  classForm(taken).validateSync({ name: "8A", studentCount: "30", vacantSeats: [], ...fields });
+const form =
+  (fields, taken = []) =>
+  () =>
+    classForm(taken).validateSync({ name: "8A", studentCount: "30", vacantSeats: [], ...fields });
 
 test.each([
   ["  7B ", "7B"],
@@ -15,7 +17,10 @@ test.each([
 ])("%j is stored as %j", (typed, stored) => expect(tidyName(typed)).toBe(stored));
 
 test("tidying twice changes nothing more, and leaves only whole characters", () => {
-  const unit = fc.oneof(fc.constantFrom(..." \n\u200b"), fc.nat(0xffff).map((code) => String.fromCharCode(code)));
+  const unit = fc.oneof(
+    fc.constantFrom(..." \n\u200b"),
+    fc.nat(0xffff).map((code) => String.fromCharCode(code)),
+  );
   fc.assert(
     fc.property(fc.string({ unit }), (typed) => {
       expect(tidyName(tidyName(typed))).toBe(tidyName(typed));
@@ -46,9 +51,12 @@ test.each(["３０", " 30 ", "030"])("the count %j is 30", (typed) => {
   expect(parseStudentCount(typed)).toBe(30);
 });
 
-test.each(["0", "61", "3e1", "30.5", "-1", "", "0x1e", "3 0", "3²"])("the count %j gets the range", (studentCount) => {
-  expect(form({ studentCount })).toThrow("from 1 to 60");
-});
+test.each(["0", "61", "3e1", "30.5", "-1", "", "0x1e", "3 0", "3²"])(
+  "the count %j gets the range",
+  (studentCount) => {
+    expect(form({ studentCount })).toThrow("from 1 to 60");
+  },
+);
 
 test("one seat stays active, counting only the vacancies within the count", () => {
   expect(form({ studentCount: "2", vacantSeats: [1, 2] })).toThrow("at least one seat");

@@ -41,7 +41,9 @@ test("marking all changes only the seats not submitted", () => {
 });
 
 test("a roster survives being packed", () => {
-  fc.assert(fc.property(anyRoster, (roster) => void expect(rosterOf(blankSeats(roster))).toEqual(roster)));
+  fc.assert(
+    fc.property(anyRoster, (roster) => void expect(rosterOf(blankSeats(roster))).toEqual(roster)),
+  );
 });
 
 test("on another roster, every mark is either kept or named as dropped", () => {
@@ -49,7 +51,9 @@ test("on another roster, every mark is either kept or named as dropped", () => {
     fc.property(anySeats, anyRoster, (before, roster) => {
       const { seats, dropped } = reseat(before, roster);
       expect(hasRoster(seats, roster)).toBe(true);
-      const lost = [...before].flatMap((letter, i) => ("sle".includes(letter) && seats[i] !== letter ? i + 1 : []));
+      const lost = [...before].flatMap((letter, i) =>
+        "sle".includes(letter) && seats[i] !== letter ? i + 1 : [],
+      );
       expect(dropped.map(({ seat }) => seat)).toEqual(lost);
     }),
   );

@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { Inline, Stack } from "./Layout";
+import { Text } from "./Text";
+
+export interface LabelProps {
+  label: string;
+  /** A counter or hint opposite the label. */
+  note?: string;
+  error?: string;
+}
+
+export function Labelled({ label, note, error, children }: LabelProps & { children: ReactNode }) {
+  return (
+    <Stack>
+      <Inline spread wrap gap="xs">
+        <Text kind="label">{label}</Text>
+        {!!note && (
+          <Text kind="caption" tone="muted">
+            {note}
+          </Text>
+        )}
+      </Inline>
+      {children}
+      {!!error && (
+        <Text role="alert" tone="danger">
+          {error}
+        </Text>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,24 @@
+import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
+import { usePalette } from "./theme";
+import { typeScale, type Tone } from "./tokens";
+
+interface Props extends TextProps {
+  kind?: keyof typeof typeScale;
+  tone?: Tone;
+  centred?: boolean;
+  heading?: 1 | 2;
+}
+
+export function Text({ kind = "body", tone = "text", centred, heading, style, ...rest }: Props) {
+  const color = usePalette()[tone];
+  return (
+    <NativeText
+      role={heading && "heading"}
+      aria-level={heading}
+      {...rest}
+      style={[styles[kind], centred && styles.centred, { color }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...typeScale, centred: { textAlign: "center" } });

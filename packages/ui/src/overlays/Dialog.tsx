@@ -1,0 +1,75 @@
+import { ScrollView } from "react-native";
+import { Button } from "../Button";
+import { Stack } from "../Layout";
+import { Text } from "../Text";
+import { themed } from "../theme";
+import { radius, space } from "../tokens";
+import { Entrance } from "./Entrance";
+
+export interface Question<Answer extends string> {
+  title: string;
+  message: string;
+  /** Verbs, the likeliest first. */
+  answers?: readonly Answer[];
+  /** The answer that destroys something. */
+  danger?: NoInfer<Answer>;
+  /** The label of the way out. */
+  cancel?: string;
+}
+
+interface Props<Answer extends string> extends Question<Answer> {
+  onAnswer: (answer?: Answer) => void;
+}
+
+export function Dialog<Answer extends string>({
+  title,
+  message,
+  answers = [],
+  danger,
+  cancel,
+  onAnswer,
+}: Props<Answer>) {
+  const styles = useStyles();
+  return (
+    <Entrance style={styles.dialog}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <Text heading={2} kind="section" centred>
+          {title}
+        </Text>
+        <Text tone="muted" centred>
+          {message}
+        </Text>
+        <Stack style={styles.answers}>
+          {answers.map((answer, index) => (
+            <Button
+              key={answer}
+              label={answer}
+              look={index === 0 ? "filled" : "dashed"}
+              tone={answer === danger ? "danger" : "primary"}
+              onPress={() => onAnswer(answer)}
+            />
+          ))}
+          <Button
+            label={cancel ?? (answers.length > 0 ? "Cancel" : "Close")}
+            look="dashed"
+            tone="muted"
+            onPress={onAnswer}
+          />
+        </Stack>
+      </ScrollView>
+    </Entrance>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  dialog: {
+    marginVertical: "auto",
+    width: "88%",
+    maxWidth: 400,
+    maxHeight: "88%",
+    borderRadius: radius.sheet,
+    backgroundColor: palette.surface,
+  },
+  content: { gap: space.sm, padding: space.xl },
+  answers: { marginTop: space.md },
+}));

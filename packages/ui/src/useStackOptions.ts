@@ -1,0 +1,11 @@
+import { useReducedMotion } from "react-native-reanimated";
+import { usePalette } from "./theme";
+
+/** How both apps' native stacks look and move. */
+export function useStackOptions() {
+  return {
+    headerShown: false,
+    animation: useReducedMotion() ? "none" : "slide_from_right",
+    contentStyle: { backgroundColor: usePalette().background },
+  } as const;
+}
