@@ -1,0 +1,18 @@
+import { recordIdOf, type Slot } from "@desktally/core/entities";
+import { eq } from "drizzle-orm";
+import type { Db } from "./database";
+import { findRow, putRows } from "./rows";
+import { drafts } from "./schema";
+
+export type Draft = typeof drafts.$inferSelect;
+
+export const listDrafts = (db: Db) => db.select().from(drafts).orderBy(drafts.date);
+
+export const findDraft = (db: Db, slot: Slot) => findRow(db, drafts, recordIdOf(slot));
+
+export const putDraft = (db: Db, draft: Omit<Draft, "id">) =>
+  putRows(db, drafts, [{ ...draft, id: recordIdOf(draft) }]);
+
+export async function dropDraft(db: Db, slot: Slot) {
+  await db.delete(drafts).where(eq(drafts.id, recordIdOf(slot)));
+}

@@ -1,0 +1,40 @@
+import { eq, getTableColumns, inArray, sql } from "drizzle-orm";
+import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
+import type { Db } from "./database";
+
+type Keyed = SQLiteTable & { id: SQLiteColumn };
+
+/** A list bound as one JSON value, which is quick to pass to SQLite and has no length limit. */
+const each = (values: readonly unknown[]) => sql`json_each(${JSON.stringify(values)})`;
+
+export const isAmong = (column: SQLiteColumn, ids: readonly string[]) =>
+  inArray(column, sql`(select value from ${each(ids)})`);
+
+export async function findRow<T extends Keyed>(db: Db, table: T, id: string) {
+  const [row] = await db.select().from(table).where(eq(table.id, id));
+  return row as T["$inferSelect"] | undefined;
+}
+
+export async function findRows<T extends Keyed>(db: Db, table: T, ids: readonly string[]) {
+  const rows = ids.length > 0 ? await db.select().from(table).where(isAmong(table.id, ids)) : [];
+  return new Map(rows.map((row) => [row.id as string, row as T["$inferSelect"]]));
+}
+
+/** Inserts whole rows, replacing those with the same ids. */
+export async function putRows<T extends Keyed>(
+  db: Db,
+  table: T,
+  rows: readonly T["$inferSelect"][],
+) {
+  if (rows.length === 0) return;
+  const columns = Object.entries(getTableColumns(table));
+  const names = sql.join(
+    columns.map(([, column]) => sql.identifier(column.name)),
+    sql`, `,
+  );
+  const cells = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(", "));
+  const values = rows.map((row) => columns.map(([key]) => row[key]));
+  await db.run(
+    sql`insert or replace into ${table} (${names}) select ${cells} from ${each(values)}`,
+  );
+}

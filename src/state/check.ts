@@ -1,0 +1,47 @@
+import { makeRecord, type Slot } from "@desktally/core/entities";
+import { blankSeats, type Seats } from "@desktally/core/seats";
+import type { Database } from "../db/database";
+import { dropDraft, findDraft, putDraft } from "../db/drafts";
+import { requireEntity } from "../db/edits";
+import { findRecord, saveRecord } from "../db/records";
+import type { Markbook } from "./markbook";
+
+/** One check from opening to saving, with a draft of its marks kept in between. */
+export async function openCheck(database: Database, markbook: Markbook, slot: Slot) {
+  const { record, draft, untouched } = await database.read(async (db) => {
+    const record = await findRecord(db, slot);
+    const untouched = record?.seats ?? blankSeats(await requireEntity(db, "class", slot.classId));
+    return { record, untouched, draft: await findDraft(db, slot) };
+  });
+  const saved = record?.seats ?? null;
+  const resumed = draft?.seats === untouched ? undefined : draft;
+  let startedFrom = resumed ? resumed.startedFrom : saved;
+  const discard = () => database.write((db) => dropDraft(db, slot));
+  if (draft && !resumed) await discard();
+
+  return {
+    record,
+    /** The seats with nothing unsaved. */
+    untouched,
+    initial: resumed?.seats ?? untouched,
+    discard,
+    /** Whether a record with these seats is other than the one that the marks started from. */
+    isOutdatedBy: (seats: Seats | null) => seats !== startedFrom,
+    /** The teacher has seen the record as it is now. */
+    acknowledge: () => void (startedFrom = saved),
+    keep: (seats: Seats) =>
+      seats === untouched
+        ? discard()
+        : database.write((db) => putDraft(db, { ...slot, seats, startedFrom })),
+    /** Returns the record that is in the way, if any. One with the very same marks is left alone. */
+    save: (seats: Seats, replacing: Seats | null) =>
+      markbook.edit(async (db) => {
+        const obstacle = await saveRecord(db, makeRecord(slot, seats, "teacher"), replacing);
+        if (obstacle && obstacle.seats !== seats) return obstacle;
+        await dropDraft(db, slot);
+        return null;
+      }),
+  };
+}
+
+export type OpenCheck = Awaited<ReturnType<typeof openCheck>>;
