@@ -1,0 +1,15 @@
+import { serve } from "@hono/node-server";
+import { serveStatic } from "@hono/node-server/serve-static";
+import { Hono } from "hono";
+
+const root = "dev/dist";
+
+/** Serves the production web build that the browser tests and benchmarks drive. */
+export function serveWebBuild() {
+  const site = new Hono().use(serveStatic({ root }), serveStatic({ root, path: "index.html" }));
+  return new Promise<{ url: string; close: () => void }>((resolve) => {
+    const server = serve({ fetch: site.fetch, hostname: "127.0.0.1", port: 0 }, (address) =>
+      resolve({ url: `http://127.0.0.1:${address.port}`, close: () => void server.close() }),
+    );
+  });
+}

@@ -1,0 +1,32 @@
+import type { ClassRoom } from "@desktally/core/entities";
+import { Card } from "@desktally/ui/Card";
+import { Labelled } from "@desktally/ui/Labelled";
+import { useOverlays } from "@desktally/ui/useOverlays";
+import { ClassRow, describeClass } from "./ClassRow";
+
+interface Props {
+  classes: readonly ClassRoom[];
+  value: ClassRoom;
+  onChange: (classId: string) => void;
+}
+
+export function ClassChoice({ classes, value, onChange }: Props) {
+  const { menu } = useOverlays();
+  const choose = () =>
+    menu(
+      "Choose a class",
+      classes.map((option) => ({
+        title: option.name,
+        detail: describeClass(option),
+        chosen: option.id === value.id,
+        run: () => option.id !== value.id && onChange(option.id),
+      })),
+    );
+  return (
+    <Labelled label="Class">
+      <Card>
+        <ClassRow classRoom={value} onPress={choose} />
+      </Card>
+    </Labelled>
+  );
+}

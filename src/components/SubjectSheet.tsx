@@ -1,0 +1,98 @@
+import { isActive, type Subject } from "@desktally/core/entities";
+import { subjectForm } from "@desktally/core/forms";
+import { tidyName } from "@desktally/core/names";
+import { Button } from "@desktally/ui/Button";
+import { Inline } from "@desktally/ui/Layout";
+import { Text } from "@desktally/ui/Text";
+import { useDismissGuard, useOverlays } from "@desktally/ui/useOverlays";
+import { useFormik } from "formik";
+import { useRef } from "react";
+import { addSubject } from "../db/classes";
+import { patchEntity } from "../db/edits";
+import { useAttempt } from "../hooks/useAttempt";
+import { useClass } from "../hooks/useClasses";
+import { useTeacher } from "../hooks/useTeacher";
+import { SubjectField, SubjectSuggestions } from "./SubjectEntry";
+
+/** Returns the way to open the sheet that renames a subject, or without one adds subjects. */
+export function useSubjectSheet(classId: string) {
+  const { sheet } = useOverlays();
+  return (renaming?: Subject) =>
+    sheet(renaming ? "Rename subject" : "Add subject", (close) => (
+      <SubjectForm classId={classId} renaming={renaming} onClose={close} />
+    ));
+}
+
+interface Props {
+  classId: string;
+  renaming?: Subject;
+  onClose: () => void;
+}
+
+function SubjectForm({ classId, renaming, onClose }: Props) {
+  const { markbook } = useTeacher();
+  const attempt = useAttempt();
+  const { subjects } = useClass(classId);
+  const others = subjects
+    .filter((subject) => isActive(subject) && subject.id !== renaming?.id)
+    .map(({ name }) => name);
+  const closeAfter = useRef(false);
+
+  const store = (name: string) =>
+    markbook.edit((db) =>
+      renaming ? patchEntity(db, "subject", renaming.id, { name }) : addSubject(db, classId, name),
+    );
+
+  const form = useFormik({
+    initialValues: { name: renaming?.name ?? "" },
+    validationSchema: subjectForm(renaming?.archived ? [] : others),
+    onSubmit: ({ name }, { resetForm }) =>
+      attempt(async () => {
+        await store(tidyName(name));
+        if (closeAfter.current) onClose();
+        else resetForm();
+      }),
+  });
+  useDismissGuard(form.dirty);
+
+  function submit(thenClose: boolean) {
+    closeAfter.current = thenClose;
+    void form.submitForm();
+  }
+
+  return (
+    <>
+      <SubjectField
+        autoFocus
+        value={form.values.name}
+        error={form.submitCount > 0 || form.values.name ? form.errors.name : undefined}
+        onChangeText={form.handleChange("name")}
+        onSubmitEditing={() => submit(!!renaming)}
+      />
+      {renaming ? (
+        <Button label="Save" onPress={() => submit(true)} />
+      ) : (
+        <>
+          <Inline>
+            <Button
+              grow
+              look="dashed"
+              label="Done"
+              onPress={() => (tidyName(form.values.name) ? submit(true) : onClose())}
+            />
+            <Button grow label="Add" onPress={() => submit(false)} />
+          </Inline>
+          {others.length > 0 && (
+            <Text aria-live="polite" tone="muted">
+              In this class: {others.join(", ")}
+            </Text>
+          )}
+          <SubjectSuggestions
+            taken={subjects.map(({ name }) => name)}
+            onPick={(name) => attempt(() => store(name))}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Slot } from "@desktally/core/entities";
+import { useStore } from "zustand";
+import { useTeacher } from "./useTeacher";
+
+/** Every class and subject, archived ones included, in the teacher's order. */
+export function useClasses() {
+  const { store } = useTeacher().markbook;
+  return {
+    classes: useStore(store, (state) => state.classes),
+    subjects: useStore(store, (state) => state.subjects),
+  };
+}
+
+/** A class and its subjects. The class is undefined once it has been deleted. */
+export function useClass(classId: string | undefined) {
+  const { classes, subjects } = useClasses();
+  return {
+    classRoom: classes.find(({ id }) => id === classId),
+    subjects: subjects.filter((subject) => subject.classId === classId),
+  };
+}
+
+/** The class and subject of a slot, or null once either has been deleted. */
+export function usePlace({ classId, subjectId }: Slot) {
+  const { classRoom, subjects } = useClass(classId);
+  const subject = subjects.find(({ id }) => id === subjectId);
+  return classRoom && subject
+    ? { classRoom, subject, title: `${classRoom.name} · ${subject.name}` }
+    : null;
+}
+
+export type Place = NonNullable<ReturnType<typeof usePlace>>;

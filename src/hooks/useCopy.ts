@@ -1,0 +1,8 @@
+import { useOverlays } from "@desktally/ui/useOverlays";
+import { setStringAsync } from "expo-clipboard";
+
+export function useCopy() {
+  const { toast } = useOverlays();
+  return async (text: string) =>
+    toast((await setStringAsync(text).catch(() => false)) ? "Copied" : "Could not copy");
+}

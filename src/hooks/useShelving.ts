@@ -1,0 +1,82 @@
+import { isActive, type ClassRoom, type Subject } from "@desktally/core/entities";
+import { findClash } from "@desktally/core/names";
+import { counted } from "@desktally/core/phrases";
+import { useOverlays } from "@desktally/ui/useOverlays";
+import { patchEntity, removeEntity } from "../db/edits";
+import { countRecords } from "../db/records";
+import { useAttempt } from "./useAttempt";
+import { useClasses } from "./useClasses";
+import { useTeacher } from "./useTeacher";
+
+/** Archives, restores and deletes a class or a subject. `onGone` follows an archive or a delete. */
+export function useShelving(entry: ClassRoom | Subject, onGone?: (deleted: boolean) => void) {
+  const { markbook, database } = useTeacher();
+  const { classes, subjects } = useClasses();
+  const { ask, toast } = useOverlays();
+  const attempt = useAttempt();
+
+  const { id, name, archived } = entry;
+  const kind = "classId" in entry ? "subject" : "class";
+  const classId = "classId" in entry ? entry.classId : id;
+  const classSubjects = subjects.filter((subject) => subject.classId === classId);
+
+  async function archive() {
+    await markbook.edit((db) => patchEntity(db, kind, id, { archived: true }));
+    toast(`Archived ${name}`);
+    onGone?.(false);
+  }
+
+  const restore = () =>
+    attempt(async () => {
+      const neighbours = kind === "class" ? classes : classSubjects;
+      const clash = findClash(
+        name,
+        neighbours.filter(isActive).map((other) => other.name),
+      );
+      if (clash) {
+        return ask({
+          title: `Cannot restore ${name}`,
+          message: `There is already a ${kind} called “${clash}”. Rename one of them, then restore.`,
+        });
+      }
+      await markbook.edit((db) => patchEntity(db, kind, id, { archived: false }));
+      toast(`Restored ${name}`);
+    });
+
+  async function remove() {
+    const total = await database.read((db) =>
+      countRecords(db, { classId, subjectId: kind === "subject" ? id : null }),
+    );
+    const withSubjects = kind === "class" ? `${counted(classSubjects.length, "subject")} and ` : "";
+    const loss = `This also deletes its ${withSubjects}${counted(total, "record")}, and cannot be undone.`;
+    const answer = await ask({
+      title: `Delete ${name}?`,
+      message: archived ? loss : `${loss} Archiving keeps everything for History and Export.`,
+      answers: archived ? ["Delete"] : ["Archive instead", "Delete"],
+      danger: "Delete",
+    });
+    if (answer === "Archive instead") await archive();
+    if (answer !== "Delete") return;
+    await markbook.edit((db) => removeEntity(db, kind, id));
+    toast(`Deleted ${name}`);
+    onGone?.(true);
+  }
+
+  const menuEntries = [
+    archived
+      ? ({ title: "Restore", icon: "arrow-undo-outline", run: restore } as const)
+      : ({
+          title: "Archive",
+          detail: "Hide it, and keep its records",
+          icon: "archive-outline",
+          run: () => attempt(archive),
+        } as const),
+    {
+      title: "Delete",
+      icon: "trash-outline",
+      tone: "danger",
+      run: () => attempt(remove, "Could not delete"),
+    } as const,
+  ];
+  return { restore, menuEntries };
+}

@@ -1,0 +1,33 @@
+import { useStackOptions } from "@desktally/ui/useStackOptions";
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Archive } from "../screens/Archive";
+import { Check } from "../screens/Check";
+import { ClassDetail } from "../screens/ClassDetail";
+import { ClassEditor } from "../screens/ClassEditor";
+import { Classes } from "../screens/Classes";
+import { Export } from "../screens/Export";
+import { History } from "../screens/History";
+import type { Routes } from "../types/routes";
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function Navigator() {
+  return (
+    <NavigationContainer documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={useStackOptions()}>
+        <Stack.Screen name="Classes" component={Classes} />
+        <Stack.Screen name="Archive" component={Archive} />
+        <Stack.Screen name="ClassEditor" component={ClassEditor} />
+        <Stack.Screen name="ClassDetail" component={ClassDetail} />
+        <Stack.Screen
+          name="Check"
+          component={Check}
+          getId={({ params }) => `${params.subjectId}/${params.date}`}
+        />
+        <Stack.Screen name="History" component={History} />
+        <Stack.Screen name="Export" component={Export} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

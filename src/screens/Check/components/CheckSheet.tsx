@@ -1,0 +1,53 @@
+import { describeDay, type Day } from "@desktally/core/days";
+import { Banner } from "@desktally/ui/Banner";
+import { Button } from "@desktally/ui/Button";
+import { Header } from "@desktally/ui/Header";
+import { MarkingActions } from "@desktally/ui/MarkingActions";
+import { MarkingBoard } from "@desktally/ui/MarkingBoard";
+import { MarkingCounter } from "@desktally/ui/MarkingCounter";
+import { Screen } from "@desktally/ui/Screen";
+import { useNavigation } from "@react-navigation/native";
+import type { Place } from "../../../hooks/useClasses";
+import { useToday } from "../../../hooks/useTeacher";
+import type { OpenCheck } from "../../../state/check";
+import { useCheck } from "../functions/useCheck";
+import { MissingSeats } from "./MissingSeats";
+import { OlderRoster } from "./OlderRoster";
+
+interface Props {
+  check: OpenCheck;
+  place: Place;
+  date: Day;
+}
+
+export function CheckSheet({ check, place: { classRoom, title }, date }: Props) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { marking, save } = useCheck(check, title);
+  return (
+    <Screen
+      header={
+        <Header
+          title={title}
+          subtitle={describeDay(date, today)}
+          onBack={navigation.goBack}
+          right={<MarkingCounter marking={marking} />}
+        />
+      }
+      footer={
+        <>
+          <MissingSeats marking={marking} title={title} date={date} />
+          <MarkingActions marking={marking}>
+            <Button grow label="Save" onPress={save} />
+          </MarkingActions>
+        </>
+      }
+    >
+      {date > today && (
+        <Banner icon="calendar-outline" text="Future date: this day has not come yet." />
+      )}
+      <OlderRoster marking={marking} roster={classRoom} />
+      <MarkingBoard marking={marking} perRow={classRoom.seatsPerRow} />
+    </Screen>
+  );
+}

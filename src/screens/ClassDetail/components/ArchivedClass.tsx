@@ -1,0 +1,46 @@
+import type { ClassRoom } from "@desktally/core/entities";
+import { Button } from "@desktally/ui/Button";
+import { Empty } from "@desktally/ui/Empty";
+import { Screen } from "@desktally/ui/Screen";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { lastCheckedDay } from "../../../db/records";
+import { useAttempt } from "../../../hooks/useAttempt";
+import { useShelving } from "../../../hooks/useShelving";
+import { useTeacher, useToday } from "../../../hooks/useTeacher";
+import type { Navigation } from "../../../types/routes";
+
+export function ArchivedClass({ header, classRoom }: { header: ReactNode; classRoom: ClassRoom }) {
+  const navigation = useNavigation<Navigation>();
+  const { database } = useTeacher();
+  const today = useToday();
+  const attempt = useAttempt();
+  const { restore } = useShelving(classRoom);
+
+  async function openHistory() {
+    const last = await database.read((db) => lastCheckedDay(db, classRoom.id));
+    navigation.navigate("History", { classId: classRoom.id, month: last ?? today });
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <>
+          <Button look="dashed" icon="arrow-undo-outline" label="Restore" onPress={restore} />
+          <Button
+            icon="time-outline"
+            label="History"
+            onPress={() => attempt(openHistory, "Could not read your records")}
+          />
+        </>
+      }
+    >
+      <Empty
+        icon="archive-outline"
+        title="This class is archived"
+        line="Its records are still in History and Export. Restore it to check homework again."
+      />
+    </Screen>
+  );
+}

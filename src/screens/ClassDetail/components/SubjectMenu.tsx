@@ -1,0 +1,23 @@
+import type { Subject } from "@desktally/core/entities";
+import { IconButton } from "@desktally/ui/IconButton";
+import { useOverlays } from "@desktally/ui/useOverlays";
+import { ReorderList } from "../../../components/ReorderList";
+import { useSubjectSheet } from "../../../components/SubjectSheet";
+import { useShelving } from "../../../hooks/useShelving";
+
+export function SubjectMenu({ subject, canReorder }: { subject: Subject; canReorder: boolean }) {
+  const { menu, sheet } = useOverlays();
+  const { menuEntries } = useShelving(subject);
+  const openSubjectSheet = useSubjectSheet(subject.classId);
+  const reorder = () =>
+    sheet("Reorder subjects", () => <ReorderList classId={subject.classId} />, { rows: true });
+  const open = () =>
+    menu(subject.name, [
+      { title: "Rename", icon: "create-outline", run: () => openSubjectSheet(subject) },
+      canReorder && { title: "Reorder", icon: "swap-vertical", run: reorder },
+      ...menuEntries,
+    ]);
+  return (
+    <IconButton icon="ellipsis-horizontal" label={`Actions for ${subject.name}`} onPress={open} />
+  );
+}

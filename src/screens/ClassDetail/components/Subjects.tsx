@@ -1,0 +1,97 @@
+import type { Day } from "@desktally/core/days";
+import { isActive } from "@desktally/core/entities";
+import { describeRest, describeScore, dotted } from "@desktally/core/phrases";
+import { Banner } from "@desktally/ui/Banner";
+import { Button } from "@desktally/ui/Button";
+import { Group } from "@desktally/ui/Card";
+import { Empty } from "@desktally/ui/Empty";
+import { Row } from "@desktally/ui/Row";
+import { Text } from "@desktally/ui/Text";
+import { useCallback } from "react";
+import { useSubjectSheet } from "../../../components/SubjectSheet";
+import type { Db } from "../../../db/database";
+import { listRecords } from "../../../db/records";
+import { useClass } from "../../../hooks/useClasses";
+import { useRead } from "../../../hooks/useRead";
+import { SubjectMenu } from "./SubjectMenu";
+
+interface Props {
+  classId: string;
+  date: Day;
+  chosenId: string | undefined;
+  onChoose: (subjectId: string) => void;
+}
+
+export function Subjects({ classId, date, chosenId, onChoose }: Props) {
+  const { subjects } = useClass(classId);
+  const openSubjectSheet = useSubjectSheet(classId);
+  const reading = useRead(
+    useCallback(
+      (db: Db) => listRecords(db, { classId, range: { start: date, end: date } }),
+      [classId, date],
+    ),
+  );
+  const active = subjects.filter(isActive);
+  const archived = subjects.filter((subject) => subject.archived);
+
+  function progress(subjectId: string) {
+    if (!reading.data) return "…";
+    const seats = reading.data.find((record) => record.subjectId === subjectId)?.seats;
+    return seats ? dotted(describeScore(seats), describeRest(seats)) : "Not checked yet";
+  }
+
+  return (
+    <>
+      {reading.failed && (
+        <Banner
+          tone="danger"
+          text="Could not read this day’s records."
+          actions={[{ label: "Try again", onPress: reading.retry }]}
+        />
+      )}
+      {active.length === 0 ? (
+        <Empty
+          icon="book-outline"
+          title="Add a subject to start"
+          line="Homework is checked one subject at a time."
+        />
+      ) : (
+        <>
+          <Text heading={2} kind="section">
+            Subjects
+          </Text>
+          <Group role="radiogroup" aria-label="Subject">
+            {active.map((subject) => (
+              <Row
+                key={subject.id}
+                title={subject.name}
+                detail={progress(subject.id)}
+                chosen={subject.id === chosenId}
+                onPress={() => onChoose(subject.id)}
+                after={<SubjectMenu subject={subject} canReorder={active.length > 1} />}
+              />
+            ))}
+          </Group>
+          <Button look="dashed" icon="add" label="Add subject" onPress={openSubjectSheet} />
+        </>
+      )}
+      {archived.length > 0 && (
+        <>
+          <Text heading={2} kind="section">
+            Archived subjects
+          </Text>
+          <Group>
+            {archived.map((subject) => (
+              <Row
+                key={subject.id}
+                title={subject.name}
+                detail="Kept in History and Export"
+                after={<SubjectMenu subject={subject} canReorder={false} />}
+              />
+            ))}
+          </Group>
+        </>
+      )}
+    </>
+  );
+}

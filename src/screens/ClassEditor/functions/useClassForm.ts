@@ -1,0 +1,100 @@
+import { CLASS_COLOURS, isActive } from "@desktally/core/entities";
+import { classForm } from "@desktally/core/forms";
+import { tidyName } from "@desktally/core/names";
+import { fitRoster, parseStudentCount } from "@desktally/core/roster";
+import { useOverlays } from "@desktally/ui/useOverlays";
+import { useNavigation } from "@react-navigation/native";
+import { useFormik } from "formik";
+import { useState } from "react";
+import { addClass, type ClassFields } from "../../../db/classes";
+import { patchEntity } from "../../../db/edits";
+import { listRecords } from "../../../db/records";
+import { useAttempt } from "../../../hooks/useAttempt";
+import { useClass, useClasses } from "../../../hooks/useClasses";
+import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
+import { useTeacher } from "../../../hooks/useTeacher";
+import type { Navigation, Routes } from "../../../types/routes";
+import { rosterWarnings } from "./rosterWarnings";
+
+const USUAL_COUNT = 30;
+
+interface Values extends Omit<ClassFields, "studentCount"> {
+  /** As typed. */
+  studentCount: string;
+  subjects: string[];
+  /** A subject typed but not yet added. Save takes it too. */
+  subjectName: string;
+}
+
+export type ClassForm = ReturnType<typeof useFormik<Values>>;
+
+/** A field that is still empty complains only after Save. */
+export const shownError = (form: ClassForm, field: "name" | "studentCount") =>
+  form.submitCount > 0 || form.values[field] ? form.errors[field] : undefined;
+
+const fieldsOf = ({
+  name,
+  studentCount,
+  vacantSeats,
+  seatsPerRow,
+  colour,
+}: Values): ClassFields => ({
+  name: tidyName(name),
+  ...fitRoster({ studentCount: parseStudentCount(studentCount)!, vacantSeats }),
+  seatsPerRow,
+  colour,
+});
+
+export function useClassForm({ classId, copyOf }: Routes["ClassEditor"]) {
+  const navigation = useNavigation<Navigation>();
+  const { markbook, database } = useTeacher();
+  const { ask } = useOverlays();
+  const attempt = useAttempt();
+  const editing = useClass(classId).classRoom;
+  const original = useClass(copyOf);
+  const others = useClasses().classes.filter((other) => isActive(other) && other.id !== classId);
+  const model = editing ?? original.classRoom;
+
+  const [initialValues] = useState<Values>({
+    name: editing?.name ?? "",
+    studentCount: String(model?.studentCount ?? USUAL_COUNT),
+    vacantSeats: editing?.vacantSeats ?? [],
+    seatsPerRow: model?.seatsPerRow ?? null,
+    colour: editing?.colour ?? CLASS_COLOURS[others.length % CLASS_COLOURS.length]!,
+    subjects: original.subjects.filter(isActive).map(({ name }) => name),
+    subjectName: "",
+  });
+
+  async function create(values: Values) {
+    const subjects = [...values.subjects, tidyName(values.subjectName)].filter(Boolean);
+    await markbook.edit((db) => addClass(db, fieldsOf(values), subjects));
+    leave(navigation.popToTop);
+  }
+
+  async function update(values: Values) {
+    const fields = fieldsOf(values);
+    const warnings = await rosterWarnings(editing!, fields, () =>
+      database.read((db) => listRecords(db, { classId })),
+    );
+    const question = {
+      title: "Change the roster?",
+      message: warnings.join("\n\n"),
+      answers: ["Change roster"],
+    };
+    if (warnings.length > 0 && !(await ask(question))) return;
+    await markbook.edit((db) => patchEntity(db, "class", editing!.id, fields));
+    leave();
+  }
+
+  const form: ClassForm = useFormik({
+    initialValues,
+    // An archived class holds no name against the others; restoring it checks again.
+    validationSchema: classForm(editing?.archived ? [] : others.map(({ name }) => name)),
+    onSubmit: (values) => attempt(() => (editing ? update(values) : create(values))),
+  });
+  const leave = useLeaveGuard(
+    form.dirty && (!classId || !!editing),
+    "This class has changes that are not saved.",
+  );
+  return { form, editing, leave };
+}

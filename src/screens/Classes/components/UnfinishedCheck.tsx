@@ -1,0 +1,28 @@
+import { describeDay } from "@desktally/core/days";
+import { slotOf, type Slot } from "@desktally/core/entities";
+import { dotted } from "@desktally/core/phrases";
+import { Card } from "@desktally/ui/Card";
+import { Row } from "@desktally/ui/Row";
+import { useNavigation } from "@react-navigation/native";
+import { usePlace } from "../../../hooks/useClasses";
+import { useToday } from "../../../hooks/useTeacher";
+import type { Navigation } from "../../../types/routes";
+
+export function UnfinishedCheck({ draft }: { draft: Slot }) {
+  const navigation = useNavigation<Navigation>();
+  const today = useToday();
+  const place = usePlace(draft);
+  if (!place) return null;
+  return (
+    <Card>
+      <Row
+        chevron
+        icon="create-outline"
+        tone="warning"
+        title="Unfinished check"
+        detail={dotted(place.title, describeDay(draft.date, today))}
+        onPress={() => navigation.navigate("Check", slotOf(draft))}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,106 @@
+import { formatDay } from "@desktally/core/days";
+import { isActive } from "@desktally/core/entities";
+import { dotted } from "@desktally/core/phrases";
+import { Button } from "@desktally/ui/Button";
+import { Empty } from "@desktally/ui/Empty";
+import { Header } from "@desktally/ui/Header";
+import { Inline } from "@desktally/ui/Layout";
+import { Screen } from "@desktally/ui/Screen";
+import { useOverlays } from "@desktally/ui/useOverlays";
+import { useCallback } from "react";
+import { ReorderList } from "../../components/ReorderList";
+import { Unread } from "../../components/Unread";
+import type { Db } from "../../db/database";
+import { listDrafts } from "../../db/drafts";
+import { listRecords } from "../../db/records";
+import { useClasses } from "../../hooks/useClasses";
+import { useRead } from "../../hooks/useRead";
+import { useToday } from "../../hooks/useTeacher";
+import type { RouteProps } from "../../types/routes";
+import { ClassCard } from "./components/ClassCard";
+import { UnfinishedCheck } from "./components/UnfinishedCheck";
+
+export function Classes({ navigation }: RouteProps<"Classes">) {
+  const today = useToday();
+  const { sheet } = useOverlays();
+  const all = useClasses();
+  const reading = useRead(
+    useCallback(
+      async (db: Db) => ({
+        records: await listRecords(db, { range: { start: today, end: today } }),
+        drafts: await listDrafts(db),
+      }),
+      [today],
+    ),
+  );
+
+  const classes = all.classes.filter(isActive);
+  const archived = all.classes.length - classes.length;
+  const due = all.subjects.filter(
+    (subject) => isActive(subject) && classes.some(({ id }) => id === subject.classId),
+  );
+  const saved = new Map(reading.data?.records.map((record) => [record.subjectId, record.seats]));
+  const checked = due.filter(({ id }) => saved.has(id)).length;
+  const subtitle = dotted(
+    formatDay(today, "heading"),
+    reading.data && due.length > 0 && `${checked} of ${due.length} checked`,
+  );
+
+  return (
+    <Screen
+      header={<Header brand title="Your classes" subtitle={subtitle} />}
+      footer={
+        <Button
+          icon="add"
+          label="New class"
+          look={classes.length > 0 ? "dashed" : "filled"}
+          onPress={() => navigation.navigate("ClassEditor", {})}
+        />
+      }
+    >
+      {reading.data?.drafts.map((draft) => (
+        <UnfinishedCheck key={draft.id} draft={draft} />
+      ))}
+      {classes.length === 0 ? (
+        <Empty
+          icon="grid-outline"
+          title={archived > 0 ? "Add this year’s first class" : "Add your first class"}
+          line="Give it a name and a number of seats. No student names are needed."
+        />
+      ) : reading.data ? (
+        classes.map((classRoom) => (
+          <ClassCard
+            key={classRoom.id}
+            classRoom={classRoom}
+            subjects={due.filter(({ classId }) => classId === classRoom.id)}
+            saved={saved}
+          />
+        ))
+      ) : (
+        <Unread reading={reading} />
+      )}
+      <Inline wrap>
+        {classes.length > 1 && (
+          <Button
+            grow
+            look="bare"
+            tone="muted"
+            icon="swap-vertical"
+            label="Reorder"
+            onPress={() => sheet("Reorder classes", () => <ReorderList />, { rows: true })}
+          />
+        )}
+        {archived > 0 && (
+          <Button
+            grow
+            look="bare"
+            tone="muted"
+            icon="archive-outline"
+            label={`Archived (${archived})`}
+            onPress={() => navigation.navigate("Archive")}
+          />
+        )}
+      </Inline>
+    </Screen>
+  );
+}

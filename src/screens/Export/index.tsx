@@ -1,0 +1,87 @@
+import { counted } from "@desktally/core/phrases";
+import { Button } from "@desktally/ui/Button";
+import { Segmented } from "@desktally/ui/Choices";
+import { Header } from "@desktally/ui/Header";
+import { Labelled } from "@desktally/ui/Labelled";
+import { Screen } from "@desktally/ui/Screen";
+import { Text } from "@desktally/ui/Text";
+import { ClassChoice } from "../../components/ClassChoice";
+import { DayStepper } from "../../components/DayStepper";
+import { Deleted } from "../../components/Deleted";
+import { SubjectChoices } from "../../components/SubjectChoices";
+import { useClass, useClasses } from "../../hooks/useClasses";
+import type { RouteProps } from "../../types/routes";
+import { useExportForm } from "./functions/useExportForm";
+
+const MODES = [
+  { value: "month", label: "Month" },
+  { value: "range", label: "Custom range" },
+];
+
+export function Export({ navigation, route }: RouteProps<"Export">) {
+  const { form, total } = useExportForm(route.params);
+  const { values } = form;
+  const { classes } = useClasses();
+  const { classRoom, subjects } = useClass(values.classId);
+  const bind = (field: "mode" | "month" | "start" | "end") => ({
+    value: values[field],
+    onChange: form.handleChange(field),
+  });
+  if (!classRoom) return <Deleted what="class" />;
+
+  return (
+    <Screen
+      header={
+        <Header
+          title="Export"
+          subtitle="A CSV file for any spreadsheet"
+          onBack={navigation.goBack}
+        />
+      }
+      footer={
+        <>
+          {form.isValid && total !== undefined && (
+            <Text aria-live="polite" tone="muted" centred>
+              {total > 0
+                ? `The file will hold ${counted(total, "record")}`
+                : "No records in this period"}
+            </Text>
+          )}
+          <Button
+            icon="share-outline"
+            label="Export CSV"
+            busy={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
+      }
+    >
+      <Segmented label="Period" options={MODES} {...bind("mode")} />
+      {values.mode === "month" ? (
+        <DayStepper label="Month" {...bind("month")} />
+      ) : (
+        <>
+          <Labelled label="Start date">
+            <DayStepper label="Start date" {...bind("start")} />
+          </Labelled>
+          <Labelled label="End date" error={form.errors.end}>
+            <DayStepper label="End date" {...bind("end")} />
+          </Labelled>
+        </>
+      )}
+      <ClassChoice
+        classes={classes}
+        value={classRoom}
+        onChange={(classId) => form.setValues({ ...values, classId, subjectId: null })}
+      />
+      <Labelled label="Subject">
+        <SubjectChoices
+          withAll
+          subjects={subjects}
+          value={values.subjectId}
+          onChange={(subjectId) => form.setFieldValue("subjectId", subjectId)}
+        />
+      </Labelled>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { formatDay } from "@desktally/core/days";
+import { slotOf, type CheckRecord } from "@desktally/core/entities";
+import { describeScore } from "@desktally/core/phrases";
+import type { Seats } from "@desktally/core/seats";
+import { Button } from "@desktally/ui/Button";
+import { Labelled } from "@desktally/ui/Labelled";
+import { useOverlays } from "@desktally/ui/useOverlays";
+import { useState } from "react";
+import { DayStepper } from "../../../components/DayStepper";
+import { SubjectChoices } from "../../../components/SubjectChoices";
+import { moveRecord } from "../../../db/records";
+import { useAttempt } from "../../../hooks/useAttempt";
+import { useClass } from "../../../hooks/useClasses";
+import { useTeacher } from "../../../hooks/useTeacher";
+
+export function MoveForm({ record, onMoved }: { record: CheckRecord; onMoved: () => void }) {
+  const { markbook } = useTeacher();
+  const { ask, toast } = useOverlays();
+  const attempt = useAttempt();
+  const { subjects } = useClass(record.classId);
+  const [to, setTo] = useState(slotOf(record));
+  const target = `${subjects.find(({ id }) => id === to.subjectId)?.name}, ${formatDay(to.date)}`;
+
+  async function move(replacing: Seats | null): Promise<void> {
+    const obstacle = await markbook.edit((db) => moveRecord(db, record.id, to, replacing));
+    if (!obstacle) {
+      toast(`Moved to ${target}`);
+      return onMoved();
+    }
+    const message = `${target} already has a record with ${describeScore(obstacle.seats)}. Moving this one there deletes it.`;
+    if (
+      await ask({
+        title: "Replace the other record?",
+        message,
+        answers: ["Replace"],
+        danger: "Replace",
+      })
+    ) {
+      await move(obstacle.seats);
+    }
+  }
+
+  return (
+    <>
+      <Labelled label="Date">
+        <DayStepper label="Date" value={to.date} onChange={(date) => setTo({ ...to, date })} />
+      </Labelled>
+      <Labelled label="Subject">
+        <SubjectChoices
+          subjects={subjects}
+          value={to.subjectId}
+          onChange={(subjectId) => setTo({ ...to, subjectId })}
+        />
+      </Labelled>
+      <Button
+        label="Move"
+        disabled={to.date === record.date && to.subjectId === record.subjectId}
+        onPress={() => attempt(() => move(null))}
+      />
+    </>
+  );
+}

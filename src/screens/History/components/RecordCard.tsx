@@ -1,0 +1,76 @@
+import { formatDay } from "@desktally/core/days";
+import { slotOf } from "@desktally/core/entities";
+import { describeRest, describeScore, dotted } from "@desktally/core/phrases";
+import { tally } from "@desktally/core/tally";
+import { Card } from "@desktally/ui/Card";
+import { Inline, Stack } from "@desktally/ui/Layout";
+import { TallyBar } from "@desktally/ui/TallyBar";
+import { Text } from "@desktally/ui/Text";
+import { Tile } from "@desktally/ui/Tile";
+import { space } from "@desktally/ui/tokens";
+import { Touch } from "@desktally/ui/Touch";
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import type { ListedRecord } from "../../../db/records";
+import type { Navigation } from "../../../types/routes";
+import { RecordMenu } from "./RecordMenu";
+
+interface Props {
+  record: ListedRecord;
+  subjectName: string;
+}
+
+export const RecordCard = memo(function RecordCard({ record, subjectName }: Props) {
+  const navigation = useNavigation<Navigation>();
+  const name = `${subjectName}, ${formatDay(record.date)}`;
+  const score = describeScore(record.seats);
+  const detail = dotted(
+    describeRest(record.seats),
+    record.source === "helper" && "counted by a helper",
+  );
+  return (
+    <Card style={styles.card}>
+      <Touch
+        aria-label={dotted(name, score, detail)}
+        onPress={() => navigation.navigate("Check", slotOf(record))}
+        style={styles.main}
+      >
+        <Tile>
+          <Text kind="card" tone="primary">
+            {formatDay(record.date, "number")}
+          </Text>
+          <Text kind="small" tone="primary">
+            {formatDay(record.date, "weekday")}
+          </Text>
+        </Tile>
+        <Stack fill gap="xs">
+          <Inline spread wrap gap="xs">
+            <Text kind="card" style={styles.subject}>
+              {subjectName}
+            </Text>
+            <Text kind="label">{score}</Text>
+          </Inline>
+          <TallyBar counts={tally(record.seats)} />
+          <Text kind="caption" tone="muted">
+            {detail}
+          </Text>
+        </Stack>
+      </Touch>
+      <RecordMenu record={record} name={name} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center" },
+  main: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    padding: space.md,
+    paddingRight: 0,
+  },
+  subject: { flexShrink: 1 },
+});

@@ -1,0 +1,41 @@
+import type { CheckRecord } from "@desktally/core/entities";
+import { describeScore } from "@desktally/core/phrases";
+import { IconButton } from "@desktally/ui/IconButton";
+import { useOverlays } from "@desktally/ui/useOverlays";
+import { removeEntity } from "../../../db/edits";
+import { useAttempt } from "../../../hooks/useAttempt";
+import { useTeacher } from "../../../hooks/useTeacher";
+import { MoveForm } from "./MoveForm";
+
+export function RecordMenu({ record, name }: { record: CheckRecord; name: string }) {
+  const { markbook } = useTeacher();
+  const { ask, menu, sheet, toast } = useOverlays();
+  const attempt = useAttempt();
+
+  async function remove() {
+    const message = `${name}, with ${describeScore(record.seats)}, will be deleted. This cannot be undone.`;
+    if (
+      !(await ask({ title: "Delete this record?", message, answers: ["Delete"], danger: "Delete" }))
+    )
+      return;
+    await markbook.edit((db) => removeEntity(db, "record", record.id));
+    toast("Record deleted");
+  }
+
+  const open = () =>
+    menu(name, [
+      {
+        title: "Move",
+        detail: "To another date or subject",
+        icon: "swap-horizontal",
+        run: () => sheet("Move record", (close) => <MoveForm record={record} onMoved={close} />),
+      },
+      {
+        title: "Delete",
+        icon: "trash-outline",
+        tone: "danger",
+        run: () => attempt(remove, "Could not delete"),
+      },
+    ]);
+  return <IconButton icon="ellipsis-horizontal" label={`Actions for ${name}`} onPress={open} />;
+}

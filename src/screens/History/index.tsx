@@ -1,0 +1,88 @@
+import { monthAround } from "@desktally/core/days";
+import { Chip } from "@desktally/ui/Chip";
+import { Empty } from "@desktally/ui/Empty";
+import { Header } from "@desktally/ui/Header";
+import { bodyLayout, Screen } from "@desktally/ui/Screen";
+import { useCallback, useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { DayStepper } from "../../components/DayStepper";
+import { Deleted } from "../../components/Deleted";
+import { SubjectChoices } from "../../components/SubjectChoices";
+import { Unread } from "../../components/Unread";
+import type { Db } from "../../db/database";
+import { listRecords } from "../../db/records";
+import { useClass } from "../../hooks/useClasses";
+import { useRead } from "../../hooks/useRead";
+import type { RouteProps } from "../../types/routes";
+import { RecordCard } from "./components/RecordCard";
+
+export function History({ navigation, route: { params } }: RouteProps<"History">) {
+  const { classId } = params;
+  const { classRoom, subjects } = useClass(classId);
+  const [month, setMonth] = useState(params.month);
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const names = new Map(subjects.map(({ id, name }) => [id, name]));
+  const subjectId = subjects.find(({ id }) => id === chosenId)?.id ?? null;
+  const reading = useRead(
+    useCallback(
+      (db: Db) => listRecords(db, { classId, subjectId, range: monthAround(month) }),
+      [classId, subjectId, month],
+    ),
+  );
+  if (!classRoom) return <Deleted what="class" />;
+
+  return (
+    <Screen
+      list
+      header={
+        <Header
+          title="History"
+          subtitle={classRoom.name}
+          onBack={navigation.goBack}
+          right={
+            <Chip
+              icon="share-outline"
+              label="Export"
+              onPress={() => navigation.navigate("Export", { classId, month, subjectId })}
+            />
+          }
+        />
+      }
+    >
+      <View style={styles.filters}>
+        <DayStepper label="Month" value={month} onChange={setMonth} />
+        {subjects.length > 1 && (
+          <SubjectChoices
+            withAll
+            oneLine
+            subjects={subjects}
+            value={subjectId}
+            onChange={setChosenId}
+          />
+        )}
+      </View>
+      <FlatList
+        data={reading.data}
+        initialNumToRender={8}
+        windowSize={5}
+        contentContainerStyle={bodyLayout}
+        renderItem={({ item }) => (
+          <RecordCard record={item} subjectName={names.get(item.subjectId) ?? ""} />
+        )}
+        ListEmptyComponent={
+          reading.data ? (
+            <Empty
+              icon="calendar-clear-outline"
+              title="No records this month"
+              line="Save a check, or look in another month."
+            />
+          ) : (
+            <Unread reading={reading} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ filters: { ...bodyLayout, flexGrow: 0 } });
