@@ -1,0 +1,70 @@
+import { test } from "./support/test";
+import { inEveryLook } from "./support/tour";
+
+inEveryLook((inspect) => {
+  /** Taps, waits for a text that only the next screen has, and inspects that screen. */
+  const guide = (app) => async (name, taps, text) => {
+    await app.tap(...taps);
+    await app.sees(text);
+    await inspect(app.page, name);
+  };
+
+  test("a new teacher's screens are accessible and fit", async ({ teacher }) => {
+    const visit = guide(teacher);
+    await teacher.open();
+    await visit("new-home", [], "Add your first class");
+    await visit("new-editor", ["New class", "Save"], "Enter a class name.");
+    await teacher.field("Class name").fill("7B");
+    await visit("new-discard", ["Back"], "Discard unsaved changes?");
+    await visit("new-detail", ["Keep editing", "Save", /^7B 30/], "Add a subject to start");
+    await visit("new-history", ["History"], "No records this month");
+    await visit("new-subject", ["Back", "Add subject", "Add"], "Enter a subject name.");
+    await teacher.fault("open");
+    await teacher.page.reload();
+    await visit("new-unopened", [], "Could not open your records");
+  });
+
+  test("a school year's screens are accessible and fit", async ({ teacher }) => {
+    const visit = guide(teacher);
+    await teacher.open({ sample: "year" });
+    await teacher.saveCheck([4, 17, 23]);
+    await teacher.saveCheck([], { name: "8A Math" });
+    await teacher.relaunch();
+    await visit("year-home", [], "2 of 18 checked");
+    await teacher.tap(/^Check 7B English/, "Mark all submitted");
+    await teacher.tapSeats(9, 20, 20);
+    await teacher.holdSeats(4, 17, 23);
+    await visit("year-check", [], "23/28");
+    await teacher.settle();
+    await teacher.relaunch();
+    await visit("year-unfinished", [], "Unfinished check");
+    await visit("year-check-60", [/^Check 10D Math/, /^Seat 2,/], "1/60");
+    await visit("year-detail", ["Undo", "Back", /^7B 30/], "Not checked yet");
+    await visit("year-subject-menu", ["Actions for Math"], "Rename");
+    await visit("year-reorder", ["Reorder"], "Reorder subjects");
+    await visit("year-editor", ["Close", "Edit class"], "30 seats · 28 active");
+    await visit("year-delete", ["Class actions", "Delete"], "Delete 7B?");
+    await visit("year-history", ["Cancel", "One more", "Save", "History"], "March 2025");
+    await visit("year-old-roster", [/^Math, 3 March/], "Use current roster");
+    await visit("year-move", ["Back", /^Actions for Math, 4/, /^Move/], "Move record");
+    await teacher.tap("Close", "Export");
+    await teacher.radio("Custom range").click();
+    await visit("year-export", [], "The file will hold");
+  });
+
+  test("30 classes of 12 subjects with the longest names fit", async ({ teacher }) => {
+    const visit = guide(teacher);
+    await teacher.open({ sample: "crowded" });
+    await visit("long-home", [], "0 of 360 checked");
+    await visit("long-reorder", ["Reorder"], "Reorder classes");
+    await visit("long-detail", ["Close", /^1 International/, "Next day"], "Not checked yet");
+    await visit("long-check", ["Check"], "0/60");
+    await visit("long-history", ["Back", "History"], "March 2025");
+    await visit("long-export", ["Export"], "The file will hold");
+    await visit(
+      "long-copy",
+      ["Back", "Back", "Edit class", "Class actions", /^Duplicate/],
+      "Subject name",
+    );
+  });
+});

@@ -1,0 +1,81 @@
+import { expect } from "@playwright/test";
+import { readFile } from "node:fs/promises";
+import { Screens } from "./screens";
+
+/** A Tuesday morning in Taipei. */
+export const MORNING = "2025-03-04T08:00:00+08:00";
+
+export class Teacher extends Screens {
+  async open({ at = MORNING, sample } = {}) {
+    await this.page.clock.install({ time: at });
+    await this.page.goto(sample ? `/?sample=${sample}` : "/");
+    await this.isHome();
+  }
+
+  isHome = () => expect(this.heading("Your classes")).toBeVisible();
+
+  /** As if the app were killed and opened again. */
+  async relaunch() {
+    await this.page.reload();
+    await this.isHome();
+  }
+
+  /** Lets the writes already begun reach the disk, as the moment before a real kill would. */
+  settle = () => this.page.waitForTimeout(700);
+
+  fault = (name) => this.page.evaluate((value) => localStorage.setItem("fault", value), name);
+
+  classCard = (name) => this.button(new RegExp(`^${name} (\\d+ student|Archived)`));
+  record = (name) => this.button(new RegExp(`^${name}`));
+  records = () => this.page.getByRole("button", { name: /^Actions for .*\d{4}$/ });
+
+  async addClass({ name = "7B", count = "30", vacant = [12, 27], subjects = ["Math"] } = {}) {
+    await this.tap("New class");
+    await this.field("Class name").fill(name);
+    await this.field("Student count").fill(count);
+    for (const subject of subjects) {
+      await this.field("Subject name").fill(subject);
+      await this.tap("Add");
+    }
+    await this.tapSeats(...vacant);
+    await this.tap("Save");
+    await this.isHome();
+  }
+
+  async openClass(name = "7B", ...taps) {
+    await this.classCard(name).click();
+    await this.tap(...taps);
+  }
+
+  openCheck = (name = "7B Math") => this.tap(new RegExp(`^Check ${name}`));
+
+  /** From the home screen, saves today's check with everyone in but `missing`. */
+  async saveCheck(missing = [], { name, overwrite = false } = {}) {
+    await this.openCheck(name);
+    await this.tap("Mark all submitted");
+    await this.holdSeats(...missing);
+    await this.tap("Save");
+    if (overwrite) await this.tap("Overwrite");
+    await this.isHome();
+  }
+
+  async pickDay(label, day) {
+    await this.tap(new RegExp(`^${label}:`));
+    await this.page.locator("input[type=date]").fill(day);
+    await this.tap("Done");
+  }
+
+  async exportCsv() {
+    const [download] = await Promise.all([
+      this.page.waitForEvent("download"),
+      this.tap("Export CSV"),
+    ]);
+    const bytes = await readFile(await download.path());
+    const rows = bytes
+      .toString()
+      .trim()
+      .split("\r\n")
+      .map((line) => line.split(","));
+    return { name: download.suggestedFilename(), bytes, rows };
+  }
+}
