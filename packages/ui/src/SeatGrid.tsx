@@ -1,7 +1,7 @@
 import type { SeatsPerRow } from "@desktally/core/entities";
 import { seatNumbers } from "@desktally/core/roster";
 import { seatStates, type Seats } from "@desktally/core/seats";
-import { memo } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Seat } from "./seats/Seat";
 import { size, space } from "./tokens";
@@ -22,6 +22,7 @@ interface Props {
 
 /** The one seat grid. Its rows share the height on offer, and never go below a thumb's size. */
 export function SeatGrid({ seats, perRow, ...shared }: Props) {
+  const [height, setHeight] = useState<number>();
   const columns = perRow ?? (seats.length <= 25 ? 5 : seats.length <= 42 ? 6 : 7);
   const rows = Math.ceil(seats.length / columns);
   const spare = useWindowDimensions().width - 2 * space.lg - columns * size.target;
@@ -30,9 +31,12 @@ export function SeatGrid({ seats, perRow, ...shared }: Props) {
     rows * ((shared.editsRoster ? size.control : rowHeight) + gap) - gap;
 
   return (
-    <View style={[styles.grid, { height: heightAt(size.target), maxHeight: heightAt(TALLEST) }]}>
-      {/* Out of the flow, so that sizing the grid never has to measure its seats. */}
-      <View style={[StyleSheet.absoluteFill, { gap }]}>
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || undefined)}
+      style={[styles.grid, { height: heightAt(size.target), maxHeight: heightAt(TALLEST) }]}
+    >
+      {/* Out of the flow and pinned to the measured height, so that a tap lays out one row, not all. */}
+      <View style={[StyleSheet.absoluteFill, { gap, height }]}>
         {seatNumbers(rows).map((row) => {
           const before = (row - 1) * columns;
           return (
