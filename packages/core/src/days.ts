@@ -53,3 +53,7 @@ export function describeDay(day: Day, today: Day): string {
   if (day.slice(0, 4) !== today.slice(0, 4)) return formatDay(day);
   return format(noonOf(day), day === today ? "'Today', d MMMM" : "EEE, d MMMM");
 }
+
+/** "Today, 4 March, 08:05" */
+export const describeMoment = (time: number, today: Day) =>
+  `${describeDay(dayOf(new Date(time)), today)}, ${format(time, "HH:mm")}`;

@@ -1,0 +1,31 @@
+import { causeOf } from "@desktally/core/errors";
+import { Hono } from "hono";
+import { existsSync } from "node:fs";
+import { pino } from "pino";
+import { addRoutes } from "./app";
+import { listen } from "./listen";
+import { openPostgresStore } from "./postgres/store";
+import { readSettings } from "./settings";
+
+async function main() {
+  if (existsSync(".env")) process.loadEnvFile();
+  const { DATABASE_URL, HOST, PORT, TRUST_PROXY } = readSettings(process.env);
+  const log = pino({ base: null });
+  const store = await openPostgresStore(DATABASE_URL, log).catch((error: unknown) => {
+    throw new Error(`The database at DATABASE_URL cannot be used: ${causeOf(error)}`);
+  });
+  const app = addRoutes(new Hono(), { store, log, now: Date.now, trustProxy: TRUST_PROXY });
+  const server = await listen(app, HOST, PORT).catch((error: unknown) => {
+    throw new Error(`HOST and PORT cannot be used: ${causeOf(error)}`);
+  });
+
+  let stopping: Promise<void> | undefined;
+  const stop = () => (stopping ??= server.close().then(store.close));
+  process.on("SIGTERM", stop).on("SIGINT", stop);
+  log.info({ port: server.port }, "listening");
+}
+
+main().catch((error: unknown) => {
+  console.error(`The server did not start. ${causeOf(error)}`);
+  process.exit(1);
+});

@@ -1,0 +1,40 @@
+import type { Item } from "@desktally/core/sync/items";
+import {
+  bigint,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+const milliseconds = (name: string) => bigint(name, { mode: "number" }).notNull();
+
+export const accounts = pgTable("accounts", {
+  id: uuid("id").primaryKey(),
+  tokenDigest: text("token_digest").notNull().unique(),
+  lastStamp: milliseconds("last_stamp").default(0),
+  itemCount: integer("item_count").notNull().default(0),
+});
+
+const owner = () =>
+  uuid("account_id")
+    .notNull()
+    .references(() => accounts.id, { onDelete: "cascade" });
+
+export const items = pgTable(
+  "items",
+  {
+    accountId: owner(),
+    id: uuid("id").notNull(),
+    stamp: milliseconds("stamp"),
+    // Unlike jsonb, json keeps the order of keys, on which comparing two versions relies.
+    item: json("item").$type<Item>().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.accountId, table.id] }),
+    uniqueIndex("items_by_stamp").on(table.accountId, table.stamp),
+  ],
+);

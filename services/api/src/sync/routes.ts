@@ -1,0 +1,81 @@
+import { digestOf } from "@desktally/core/digest";
+import { newId } from "@desktally/core/entities";
+import { isInstant, isoOf } from "@desktally/core/sync/clock";
+import { newToken } from "@desktally/core/sync/token";
+import {
+  MAX_PUSH_BYTES,
+  MAX_PUSH_ITEMS,
+  PULL_PAGE_ITEMS,
+  toWire,
+  type PullResult,
+} from "@desktally/core/sync/wire";
+import { Hono } from "hono";
+import { bodyLimit } from "hono/body-limit";
+import { compress } from "hono/compress";
+import { createMiddleware } from "hono/factory";
+import { clientAddress, limiter, refuse } from "../http";
+import type { ServerOptions } from "../options";
+import { applyPush } from "./push";
+
+const unknownToken = () => refuse(401, "The bearer token is missing or belongs to no account.");
+
+export function syncRoutes({ store, now, trustProxy }: ServerOptions) {
+  const limitNewAccounts = limiter(300, 3600, "new accounts an hour from one address");
+  const limitRequests = limiter(600, 60, "requests a minute for one account");
+
+  const signedIn = createMiddleware<{ Variables: { accountId: string } }>(async (c, next) => {
+    const token =
+      /^Bearer +(\S+)$/i.exec(c.req.header("Authorization") ?? "")?.[1] ?? unknownToken();
+    const accountId = (await store.accountFor(digestOf(token))) ?? unknownToken();
+    await limitRequests(c, accountId);
+    c.set("accountId", accountId);
+    await next();
+  });
+
+  const smallBody = bodyLimit({
+    maxSize: MAX_PUSH_BYTES,
+    onError(c) {
+      // The rest of the body stays unread, so the connection cannot be used again.
+      c.header("Connection", "close");
+      return refuse(413, "The body is over 2 MB.");
+    },
+  });
+
+  return new Hono()
+    .post("/accounts", async (c) => {
+      await limitNewAccounts(c, clientAddress(c, trustProxy));
+      const account = { accountId: newId(), token: newToken() };
+      await store.addAccount(account.accountId, digestOf(account.token));
+      return c.json(account, 201);
+    })
+    .delete("/accounts/me", signedIn, async (c) => {
+      await store.eraseAccount(c.var.accountId);
+      return c.body(null, 204);
+    })
+    .post("/sync/push", signedIn, smallBody, async (c) => {
+      const body: unknown = await c.req
+        .json()
+        .catch(() => refuse(400, "The body is not valid JSON."));
+      if (!Array.isArray(body)) return refuse(400, "The body must be an array of items.");
+      if (body.length > MAX_PUSH_ITEMS)
+        refuse(413, `A push takes at most ${MAX_PUSH_ITEMS} items.`);
+      return c.json((await applyPush(store, c.var.accountId, body, now())) ?? unknownToken());
+    })
+    .get("/sync/pull", signedIn, compress(), async (c) => {
+      const since = c.req.query("since") ?? isoOf(0);
+      if (!isInstant(since))
+        refuse(400, "since must be an ISO 8601 time, such as the last page's next.");
+      const changes = await store.changesSince(
+        c.var.accountId,
+        Date.parse(since),
+        PULL_PAGE_ITEMS + 1,
+      );
+      const page = changes.slice(0, PULL_PAGE_ITEMS);
+      return c.json<PullResult>({
+        records: page.map(({ item }) => toWire(item)),
+        next: isoOf(page.at(-1)?.stamp ?? Date.parse(since)),
+        more: changes.length > page.length,
+        serverTime: isoOf(now()),
+      });
+    });
+}
