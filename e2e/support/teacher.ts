@@ -65,6 +65,22 @@ export class Teacher extends Screens {
     await this.tap("Done");
   }
 
+  /** From the home screen, waits for sync to finish and reads the recovery key. */
+  async token() {
+    await this.tap("Settings");
+    await this.sees("No changes waiting", "Up to date");
+    await this.tap(/^Show recovery key/);
+    const key = await this.text(/^(\w{4}-){6}\w\w$/).textContent();
+    await this.tap("Close", "Back");
+    return key.replaceAll("-", "");
+  }
+
+  async enterKey(key) {
+    await this.tap(/^Use a recovery key/);
+    await this.field("Recovery key").fill(key);
+    await this.tap("Restore");
+  }
+
   async exportCsv() {
     const [download] = await Promise.all([
       this.page.waitForEvent("download"),

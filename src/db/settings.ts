@@ -2,12 +2,27 @@ import type { Db } from "./database";
 import { findRow, putRows } from "./rows";
 import { settings } from "./schema";
 
-interface Settings {
+export interface Settings {
+  /** The digest of the token that the versions and the cursor belong to. */
+  account: string | null;
+  cursor: string | null;
+  lastSyncAt: number | null;
+  /** Why sync waits for the teacher: a 401, or the cloud copy was deleted. */
+  syncOff: "refused" | "stopped" | null;
+  /** The teacher has been told to keep the recovery key. */
+  keyAdvised: boolean;
   /** The server's clock less this device's, in milliseconds. */
   clockOffset: number;
 }
 
-const DEFAULTS: Settings = { clockOffset: 0 };
+const DEFAULTS: Settings = {
+  account: null,
+  cursor: null,
+  lastSyncAt: null,
+  syncOff: null,
+  keyAdvised: false,
+  clockOffset: 0,
+};
 
 export async function getSetting<Key extends keyof Settings>(
   db: Db,

@@ -1,9 +1,13 @@
+import { serverAddress } from "@desktally/core/server-address";
 import { openDatabaseAsync } from "expo-sqlite";
 import type { Device } from "../types/device";
 import { shareCsv, writeCsv } from "./csvFiles";
 import { pickDay } from "./pickDay";
+import { secrets } from "./secrets";
 
 export const phone: Device = {
+  apiUrl: serverAddress(process.env.EXPO_PUBLIC_API_URL, { allowHttp: __DEV__ }),
+  secrets,
   openSqlite: () => openDatabaseAsync("desktally.db"),
   pickDay,
   writeCsv,

@@ -1,6 +1,6 @@
-import { causeOf } from "@desktally/core/errors";
 import { useOverlays } from "@desktally/ui/useOverlays";
 import { useRef } from "react";
+import { explain } from "../api/client";
 
 /** Runs one action at a time, so that a double tap acts once, and tells the teacher if it fails. */
 export function useAttempt() {
@@ -15,7 +15,7 @@ export function useAttempt() {
     } catch (error) {
       void ask({
         title: failure,
-        message: `Nothing was changed, and what you entered is still here.\n\n${causeOf(error)}`,
+        message: `Nothing has been lost, and you can try again.\n\n${explain(error)}`,
       });
     } finally {
       running.current = false;

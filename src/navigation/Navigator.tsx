@@ -8,6 +8,7 @@ import { ClassEditor } from "../screens/ClassEditor";
 import { Classes } from "../screens/Classes";
 import { Export } from "../screens/Export";
 import { History } from "../screens/History";
+import { Settings } from "../screens/Settings";
 import type { Routes } from "../types/routes";
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -27,6 +28,7 @@ export function Navigator() {
         />
         <Stack.Screen name="History" component={History} />
         <Stack.Screen name="Export" component={Export} />
+        <Stack.Screen name="Settings" component={Settings} />
       </Stack.Navigator>
     </NavigationContainer>
   );

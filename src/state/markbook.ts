@@ -4,11 +4,11 @@ import type { Database, Work } from "../db/database";
 
 /**
  * The teacher's classes, subjects and records. Classes and subjects are few, so they are held here;
- * records are read when a screen needs them, and again whenever `revision` rises.
+ * records are read when a screen needs them, and again whenever this store changes.
  */
 export async function createMarkbook(database: Database) {
   const atLaunch = await database.read(listClassesAndSubjects);
-  const store = createStore(() => ({ ...atLaunch, revision: 0, edits: 0 }));
+  const store = createStore(() => ({ ...atLaunch, edits: 0 }));
 
   async function apply<T>(work: Work<T>, edits: number) {
     const { result, lists } = await database.write(async (db) => ({
@@ -17,7 +17,7 @@ export async function createMarkbook(database: Database) {
     }));
     store.setState((state) => ({
       ...lists,
-      revision: state.revision + 1,
+
       edits: state.edits + edits,
     }));
     return result;
@@ -27,7 +27,7 @@ export async function createMarkbook(database: Database) {
     store,
     /** Stores an edit of the teacher's. */
     edit: <T>(work: Work<T>) => apply(work, 1),
-    /** Stores what came from the server. */
+    /** Stores a change that leaves sync nothing to send, such as one from the server. */
     absorb: <T>(work: Work<T>) => apply(work, 0),
   };
 }

@@ -1,7 +1,10 @@
+import { addNetworkStateListener } from "expo-network";
 import { AppState } from "react-native";
+import { createClient } from "../api/client";
 import { openDatabase } from "../db/database";
 import type { Device } from "../types/device";
 import { createMarkbook } from "./markbook";
+import { createSync } from "./sync";
 import { createToday } from "./today";
 
 /** Opens the database and builds every store on it. */
@@ -9,21 +12,33 @@ export async function openTeacher(device: Device) {
   const database = await openDatabase(await device.openSqlite());
   const markbook = await createMarkbook(database);
   const today = createToday();
+  const client = device.apiUrl ? createClient(device.apiUrl) : null;
+  const sync =
+    client &&
+    createSync({ client, secrets: device.secrets, read: database.read, write: markbook.absorb });
 
   /** Starts the work that goes on in the background, and returns the way to stop it. */
   function start() {
     const wake = () => {
       today.follow();
+      void sync?.request();
     };
     wake();
     const foreground = AppState.addEventListener("change", (state) => state === "active" && wake());
+    const network = addNetworkStateListener(({ isConnected }) => isConnected && wake());
+    const unsubscribe = markbook.store.subscribe(
+      (now, before) => now.edits > before.edits && sync?.request(),
+    );
     return () => {
       foreground.remove();
+      network.remove();
+      unsubscribe();
+      sync?.stop();
       today.stop();
     };
   }
 
-  return { device, database, markbook, today, start };
+  return { device, database, markbook, today, sync, start };
 }
 
 export type Teacher = Awaited<ReturnType<typeof openTeacher>>;

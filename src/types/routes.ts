@@ -8,6 +8,7 @@ import type {
 export type Routes = {
   Classes: undefined;
   Archive: undefined;
+  Settings: undefined;
   /** Edits `classId`, or makes a new class, as a copy of `copyOf` if that is given. */
   ClassEditor: { classId?: string; copyOf?: string };
   ClassDetail: { classId: string };

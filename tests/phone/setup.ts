@@ -11,3 +11,5 @@ const { NativeModules } = jest.requireActual("react-native");
 for (const dialog of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
   NativeModules[`RNC${dialog}Picker`] = { open: jest.fn() };
 }
+
+jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));

@@ -4,10 +4,12 @@ import { dotted } from "@desktally/core/phrases";
 import { Button } from "@desktally/ui/Button";
 import { Empty } from "@desktally/ui/Empty";
 import { Header } from "@desktally/ui/Header";
+import { IconButton } from "@desktally/ui/IconButton";
 import { Inline } from "@desktally/ui/Layout";
 import { Screen } from "@desktally/ui/Screen";
 import { useOverlays } from "@desktally/ui/useOverlays";
 import { useCallback } from "react";
+import { useRecoveryKeySheet } from "../../components/RecoveryKeySheet";
 import { ReorderList } from "../../components/ReorderList";
 import { Unread } from "../../components/Unread";
 import type { Db } from "../../db/database";
@@ -15,14 +17,17 @@ import { listDrafts } from "../../db/drafts";
 import { listRecords } from "../../db/records";
 import { useClasses } from "../../hooks/useClasses";
 import { useRead } from "../../hooks/useRead";
-import { useToday } from "../../hooks/useTeacher";
+import { useTeacher, useToday } from "../../hooks/useTeacher";
 import type { RouteProps } from "../../types/routes";
 import { ClassCard } from "./components/ClassCard";
+import { KeyAdvice, SyncNews } from "./components/SyncNews";
 import { UnfinishedCheck } from "./components/UnfinishedCheck";
 
 export function Classes({ navigation }: RouteProps<"Classes">) {
   const today = useToday();
   const { sheet } = useOverlays();
+  const { sync } = useTeacher();
+  const askForKey = useRecoveryKeySheet();
   const all = useClasses();
   const reading = useRead(
     useCallback(
@@ -48,7 +53,20 @@ export function Classes({ navigation }: RouteProps<"Classes">) {
 
   return (
     <Screen
-      header={<Header brand title="Your classes" subtitle={subtitle} />}
+      header={
+        <Header
+          brand
+          title="Your classes"
+          subtitle={subtitle}
+          right={
+            <IconButton
+              icon="settings-outline"
+              label="Settings"
+              onPress={() => navigation.navigate("Settings")}
+            />
+          }
+        />
+      }
       footer={
         <Button
           icon="add"
@@ -58,6 +76,7 @@ export function Classes({ navigation }: RouteProps<"Classes">) {
         />
       }
     >
+      <SyncNews />
       {reading.data?.drafts.map((draft) => (
         <UnfinishedCheck key={draft.id} draft={draft} />
       ))}
@@ -66,7 +85,16 @@ export function Classes({ navigation }: RouteProps<"Classes">) {
           icon="grid-outline"
           title={archived > 0 ? "Add this year’s first class" : "Add your first class"}
           line="Give it a name and a number of seats. No student names are needed."
-        />
+        >
+          {sync && (
+            <Button
+              look="bare"
+              icon="key-outline"
+              label="Use a recovery key"
+              onPress={() => askForKey(sync)}
+            />
+          )}
+        </Empty>
       ) : reading.data ? (
         classes.map((classRoom) => (
           <ClassCard
@@ -79,6 +107,7 @@ export function Classes({ navigation }: RouteProps<"Classes">) {
       ) : (
         <Unread reading={reading} />
       )}
+      <KeyAdvice />
       <Inline wrap>
         {classes.length > 1 && (
           <Button

@@ -3,6 +3,7 @@ import { slotOf } from "@desktally/core/entities";
 import { describeRest, describeScore, dotted } from "@desktally/core/phrases";
 import { tally } from "@desktally/core/tally";
 import { Card } from "@desktally/ui/Card";
+import { Icon } from "@desktally/ui/Icon";
 import { Inline, Stack } from "@desktally/ui/Layout";
 import { TallyBar } from "@desktally/ui/TallyBar";
 import { Text } from "@desktally/ui/Text";
@@ -13,8 +14,15 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import type { ListedRecord } from "../../../db/records";
+import { useSyncState } from "../../../hooks/useSyncState";
 import type { Navigation } from "../../../types/routes";
 import { RecordMenu } from "./RecordMenu";
+
+const SYNC_NOTES = {
+  pending: { text: "Sync pending", icon: "cloud-upload-outline", tone: "muted" },
+  error: { text: "Sync error", icon: "alert-circle-outline", tone: "danger" },
+  synced: null,
+} as const;
 
 interface Props {
   record: ListedRecord;
@@ -29,10 +37,14 @@ export const RecordCard = memo(function RecordCard({ record, subjectName }: Prop
     describeRest(record.seats),
     record.source === "helper" && "counted by a helper",
   );
+  const { outcome } = useSyncState();
+  // With sync off for good, every record would be marked and none would be waiting for anything.
+  const note =
+    outcome?.is === "off" && outcome.reason !== "noAccount" ? null : SYNC_NOTES[record.syncState];
   return (
     <Card style={styles.card}>
       <Touch
-        aria-label={dotted(name, score, detail)}
+        aria-label={dotted(name, score, detail, note?.text)}
         onPress={() => navigation.navigate("Check", slotOf(record))}
         style={styles.main}
       >
@@ -55,6 +67,14 @@ export const RecordCard = memo(function RecordCard({ record, subjectName }: Prop
           <Text kind="caption" tone="muted">
             {detail}
           </Text>
+          {note && (
+            <Inline gap="xs">
+              <Icon name={note.icon} size={14} tone={note.tone} />
+              <Text kind="caption" tone={note.tone}>
+                {note.text}
+              </Text>
+            </Inline>
+          )}
         </Stack>
       </Touch>
       <RecordMenu record={record} name={name} />

@@ -1,0 +1,110 @@
+import { AxiosError } from "axios";
+import { removeEntity } from "../src/db/edits";
+import { listRecords } from "../src/db/records";
+import { seedClass } from "./support/markbook";
+import { openPhone } from "./support/phone";
+import { startTestServer } from "./support/server";
+
+let server, a, b, slot;
+const loseAnswer = async (send) => (await send(), Promise.reject(new AxiosError("Network Error")));
+const recordsOf = (phone) => phone.read((db) => listRecords(db, {}));
+
+beforeAll(async () => (server = await startTestServer()));
+afterAll(() => server.close());
+afterEach(() => jest.restoreAllMocks());
+beforeEach(async () => {
+  server.switches.status = null;
+  [a, b] = [await openPhone(server.url), await openPhone(server.url)];
+  slot = await a.write((db) => seedClass(db));
+  await a.run();
+  await b.sync.join(await a.sync.token());
+  await b.run();
+});
+
+test("edits that take turns raise no notice, nor does an edit after a lost answer", async () => {
+  await a.save(slot, "snnn");
+  a.around = loseAnswer;
+  expect(await a.run()).toEqual({ is: "offline" });
+  expect(await recordsOf(a)).toMatchObject([{ syncState: "pending" }]);
+  a.around = (send) => send();
+  for (const [phone, other, seats] of [
+    [a, b, "ssnn"],
+    [b, a, "sssn"],
+  ]) {
+    await phone.save(slot, seats);
+    await phone.run();
+    await other.run();
+    expect(await recordsOf(other)).toMatchObject([{ seats, syncState: "synced" }]);
+  }
+  expect([...(await a.notices()), ...(await b.notices())]).toEqual([]);
+});
+
+test.each([
+  ["older", "The other"],
+  ["newer", "This"],
+])("the %s of two offline saves arrives second, and its phone is told", async (second, whose) => {
+  await a.save(slot, "snnn");
+  jest.spyOn(Date, "now").mockReturnValueOnce(Date.now() + 1000);
+  await b.save(slot, "ssss");
+  const [early, late] = second === "older" ? [b, a] : [a, b];
+  for (const phone of [early, late, early]) await phone.run();
+  expect([...(await recordsOf(a)), ...(await recordsOf(b))]).toMatchObject([
+    { seats: "ssss" },
+    { seats: "ssss" },
+  ]);
+  expect(await late.notices()).toEqual([
+    `7B · Math · 4 March 2025 was changed on two devices. ${whose} device’s version was kept.`,
+  ]);
+});
+
+test("a save made during a push stays pending", async () => {
+  await a.save(slot, "snnn");
+  a.around = async (send) => (await a.save(slot, "ssnn"), send());
+  await a.run();
+  expect(await recordsOf(a)).toMatchObject([{ seats: "ssnn", syncState: "pending" }]);
+});
+
+test("a phone that loses unsynced records to a deleted class says so", async () => {
+  await b.save(slot, "snnn");
+  await a.write((db) => removeEntity(db, "class", slot.classId));
+  await a.run();
+  await b.run();
+  expect(await b.holdings()).toEqual({ classes: [], subjects: [], records: [] });
+  expect(await b.notices()).toEqual([
+    expect.stringMatching(/class 7B was deleted.* 1 record that/),
+  ]);
+});
+
+test("a rejected record is in error alone, with the server's reason", async () => {
+  await a.save({ ...slot, date: "2025-02-30" }, "snnn");
+  await a.save(slot, "snnn");
+  expect(await a.run()).toEqual({ is: "error", reason: expect.stringContaining("real date") });
+  expect(await recordsOf(a)).toMatchObject([{ syncState: "synced" }, { syncState: "error" }]);
+});
+
+test("after a 5xx the retries wait longer each time, up to five minutes", async () => {
+  server.switches.status = 500;
+  const timers = jest.spyOn(globalThis, "setTimeout");
+  for (let run = 0; run < 8; run++) await a.run();
+  const waits = timers.mock.calls
+    .filter(([task]) => task === a.sync.request)
+    .map(([, ms]) => ms / 1000);
+  expect(waits).toEqual([5, 10, 20, 40, 80, 160, 300, 300]);
+});
+
+test.each([
+  ["gone", async () => null],
+  ["unreadable", () => Promise.reject(new Error("Could not decrypt"))],
+])("a token that is %s turns sync off and touches nothing", async (_, get) => {
+  const before = [await a.holdings(), new Map(a.vault)];
+  a.secrets.get = get;
+  expect(await a.run()).toEqual({ is: "off", reason: "keyLost" });
+  expect([await a.holdings(), a.vault]).toEqual(before);
+});
+
+test("a token that outlived a reinstall brings everything back", async () => {
+  const reinstalled = await openPhone(server.url);
+  reinstalled.vault.set("syncToken", await a.sync.token());
+  await reinstalled.run();
+  expect(await reinstalled.holdings()).toEqual(await a.holdings());
+});
