@@ -1,0 +1,51 @@
+import { boolean, object, string } from "yup";
+import { idRule } from "../rules";
+import { readTagged, type Tagged } from "./tagged";
+
+// What the apps and the relay say to each other. See docs/protocol.md.
+
+export const SESSION_MS = 10 * 60_000;
+export const MAX_WRONG_CODES = 5;
+/** 4 KiB in base64. */
+export const MAX_DATA_LENGTH = 5464;
+
+const short = string().max(100);
+const code = string()
+  .required()
+  .matches(/^\d{6}$/);
+
+const CLIENT_FRAMES = {
+  host: object({ token: short.required(), code, resume: boolean() }),
+  enter: object({ deviceId: short.required(), code, sessionId: idRule.optional() }),
+  resume: object({ sessionId: idRule, resumeToken: short.required() }),
+  data: object({
+    peer: short,
+    data: string()
+      .required()
+      .max(MAX_DATA_LENGTH)
+      .matches(/^[A-Za-z\d+/]+=*$/),
+  }),
+  ping: object({}),
+  end: object({}),
+};
+
+export type ClientFrame = Tagged<typeof CLIENT_FRAMES>;
+
+export const readClientFrame = (text: string) => readTagged(CLIENT_FRAMES, () => text);
+
+export type Farewell =
+  | "unknownAccount"
+  | "codeTaken"
+  | "notYours"
+  | "wrongCode"
+  | "refused"
+  | "tooManyCodes"
+  | "closed"
+  | "expired"
+  | "malformed";
+
+export type RelayFrame =
+  | { type: "ready"; sessionId: string; msLeft: number; resumeToken?: string }
+  | { type: "data"; data: string; peer?: string }
+  | { type: "pong" }
+  | { type: "bye"; reason: Farewell };

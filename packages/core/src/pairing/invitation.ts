@@ -1,0 +1,36 @@
+import { createView, randomBytes } from "@noble/hashes/utils.js";
+import { isId } from "../rules";
+
+const CODES = 1_000_000;
+
+export function newCode(): string {
+  const draw = createView(randomBytes(4)).getUint32(0) >>> 12;
+  return draw < CODES ? String(draw).padStart(6, "0") : newCode();
+}
+
+export const formatCode = (code: string) => `${code.slice(0, 3)} ${code.slice(3)}`;
+
+/** The six digits of a typed code, whatever its spacing, dashes and digit width. */
+export function parseCode(typed: string): string | null {
+  const digits = typed.normalize("NFKC").replace(/[\s.\-\u200b-\u2015\u2212ー]/g, "");
+  return /^\d{6}$/.test(digits) ? digits : null;
+}
+
+/** What the QR code holds. */
+export interface Invitation {
+  sessionId: string;
+  code: string;
+  /** The teacher's one-time public key, in base64. */
+  teacherKey: string;
+}
+
+export const invitationText = ({ sessionId, code, teacherKey }: Invitation) =>
+  `desktally:1:${sessionId}:${code}:${teacherKey}`;
+
+export function parseInvitation(text: string): Invitation | null {
+  const [, sessionId, code, teacherKey] =
+    /^desktally:1:(.{36}):(\d{6}):([A-Za-z\d+/]{43}=)$/.exec(text) ?? [];
+  return sessionId && code && teacherKey && isId(sessionId)
+    ? { sessionId, code, teacherKey }
+    : null;
+}

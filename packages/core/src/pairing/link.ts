@@ -1,0 +1,89 @@
+import type { ClientFrame, Farewell, RelayFrame } from "./frames";
+
+const RECONNECT_MS = 1000;
+const PING_MS = 3000;
+/** A phone that changes network leaves a socket that looks open. Silence gives it away. */
+const MISSED_PINGS = 3;
+
+export const relayAddress = (apiUrl: string) => `${apiUrl.replace(/^http/, "ws")}/relay`;
+
+export type LinkEnding = Farewell | "unreachable";
+
+interface LinkOptions {
+  url: string;
+  /** The first frame of each socket. */
+  hello(): ClientFrame;
+  /** When a session being resumed runs out, on this device's clock. */
+  expiresAt?: number;
+  onReady(ready: Extract<RelayFrame, { type: "ready" }>, expiresAt: number): void;
+  onData(data: string, peer: string): void;
+  onDrop(): void;
+  onEnd(reason: LinkEnding): void;
+}
+
+/** A socket to the relay, for either app. Once admitted, it reconnects until the session runs out. */
+export function openLink({ url, hello, expiresAt, onReady, onData, onDrop, onEnd }: LinkOptions) {
+  let socket: WebSocket | null = null;
+  let ready = false;
+  let missed = 0;
+  let reconnect: ReturnType<typeof setTimeout> | undefined;
+
+  const send = (frame: ClientFrame) =>
+    void (ready && socket?.readyState === WebSocket.OPEN && socket.send(JSON.stringify(frame)));
+  const isOverdue = () => expiresAt !== undefined && Date.now() >= expiresAt;
+
+  function abandon() {
+    clearTimeout(reconnect);
+    ready = false;
+    if (!socket) return;
+    socket.onopen = socket.onmessage = socket.onclose = null;
+    socket.close();
+    socket = null;
+  }
+
+  function close() {
+    clearInterval(heartbeat);
+    abandon();
+  }
+
+  function end(reason: LinkEnding) {
+    close();
+    onEnd(reason === "closed" && isOverdue() ? "expired" : reason);
+  }
+
+  function drop() {
+    if (expiresAt === undefined) return end("unreachable");
+    if (isOverdue()) return end("expired");
+    abandon();
+    reconnect = setTimeout(connect, RECONNECT_MS);
+    onDrop();
+  }
+
+  function hear(frame: RelayFrame) {
+    missed = 0;
+    if (frame.type === "data") onData(frame.data, frame.peer ?? "");
+    if (frame.type === "bye") end(frame.reason);
+    if (frame.type === "ready") {
+      ready = true;
+      expiresAt = Date.now() + frame.msLeft;
+      onReady(frame, expiresAt);
+    }
+  }
+
+  function connect() {
+    missed = 0;
+    socket = new WebSocket(url);
+    socket.onopen = () => socket?.send(JSON.stringify(hello()));
+    socket.onmessage = ({ data }) => hear(JSON.parse(data));
+    // A close always follows an error.
+    socket.onerror = () => {};
+    socket.onclose = drop;
+  }
+
+  connect();
+  const heartbeat = setInterval(
+    () => (++missed >= MISSED_PINGS ? drop() : send({ type: "ping" })),
+    PING_MS,
+  );
+  return { send, close };
+}
