@@ -1,5 +1,4 @@
-import { addRoutes } from "@desktally/api/app";
-import { listen } from "@desktally/api/listen";
+import { startServer } from "@desktally/api/server";
 import type { ServerOptions } from "@desktally/api/options";
 import { Hono } from "hono";
 import { cors } from "hono/cors";
@@ -26,5 +25,5 @@ export function startDevApi(options: ServerOptions, port: number, switches: Swit
       if (switches.delayMs) await sleep(switches.delayMs);
       return switches.status ? c.json({ error: "A fault switch is on." }, switches.status) : next();
     });
-  return listen(addRoutes(front, options), "127.0.0.1", port);
+  return startServer(options, { hostname: "127.0.0.1", port }, front);
 }

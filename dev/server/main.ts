@@ -4,11 +4,11 @@ import { startDevApi } from "./api";
 import { openStore } from "./stores";
 
 async function main() {
-  const { DATABASE_URL } = process.env;
+  const databaseUrl = process.env.DATABASE_URL;
   const log = pino({ base: null });
-  const store = await openStore(DATABASE_URL, log);
+  const store = await openStore(databaseUrl, log);
   const { port } = await startDevApi({ store, log, now: Date.now, trustProxy: false }, 8787);
-  const storage = DATABASE_URL
+  const storage = databaseUrl
     ? "PostgreSQL"
     : "in memory, and forgotten on exit; set DATABASE_URL for PostgreSQL";
   console.log(`Teacher  http://localhost:8081/  (add ?sample=year for a sample school year)

@@ -1,10 +1,8 @@
 import { causeOf } from "@desktally/core/errors";
-import { Hono } from "hono";
 import { existsSync } from "node:fs";
 import { pino } from "pino";
-import { addRoutes } from "./app";
-import { listen } from "./listen";
 import { openPostgresStore } from "./postgres/store";
+import { startServer } from "./server";
 import { readSettings } from "./settings";
 
 async function main() {
@@ -14,10 +12,12 @@ async function main() {
   const store = await openPostgresStore(DATABASE_URL, log).catch((error: unknown) => {
     throw new Error(`The database at DATABASE_URL cannot be used: ${causeOf(error)}`);
   });
-  const app = addRoutes(new Hono(), { store, log, now: Date.now, trustProxy: TRUST_PROXY });
-  const server = await listen(app, HOST, PORT).catch((error: unknown) => {
-    throw new Error(`HOST and PORT cannot be used: ${causeOf(error)}`);
-  });
+  const options = { store, log, now: Date.now, trustProxy: TRUST_PROXY };
+  const server = await startServer(options, { hostname: HOST, port: PORT }).catch(
+    (error: unknown) => {
+      throw new Error(`HOST and PORT cannot be used: ${causeOf(error)}`);
+    },
+  );
 
   let stopping: Promise<void> | undefined;
   const stop = () => (stopping ??= server.close().then(store.close));

@@ -1,3 +1,4 @@
+import type { RelayFrame } from "@desktally/core/pairing/frames";
 import type { Item } from "@desktally/core/sync/items";
 
 export interface Stamped {
@@ -24,8 +25,51 @@ export interface SyncStore {
   changesSince(accountId: string, stamp: number, limit: number): Promise<Stamped[]>;
 }
 
+/** A helper session, as far as the relay knows it. */
+export interface Room {
+  id: string;
+  accountId: string;
+  code: string;
+  /** Signs the helpers' resume tokens. */
+  secret: string;
+  expiresAt: number;
+}
+
+/** One wrong code. The device id and the address are digests. */
+export interface Failure {
+  device: string;
+  address: string;
+  expiresAt: number;
+}
+
+export interface RelayStore {
+  /** False if another room has its id, account or code. */
+  addRoom(room: Room): Promise<boolean>;
+  findRoom(key: "id" | "accountId" | "code", value: string): Promise<Room | undefined>;
+  newestRoom(): Promise<Room | undefined>;
+  removeRoom(id: string): Promise<void>;
+  addFailure(failure: Failure): Promise<void>;
+  /** Those of either the device or the address that have not expired. */
+  failuresOf(device: string, address: string, now: number): Promise<Failure[]>;
+  removeExpired(now: number): Promise<void>;
+}
+
+/** A frame for one member of a room, or without `to` for all of them. */
+export interface Delivery {
+  sessionId: string;
+  to?: string;
+  frame: RelayFrame;
+}
+
+/** Reaches every server process, this one included. Nothing is kept for one that is not listening. */
+export interface Bus {
+  publish(delivery: Delivery): Promise<void>;
+  /** Resolves to the way to unsubscribe. */
+  subscribe(deliver: (delivery: Delivery) => void): Promise<() => Promise<void>>;
+}
+
 /** What the server is handed. A store only keeps things; every rule is outside it. */
-export interface Store extends SyncStore {
+export interface Store extends SyncStore, RelayStore, Bus {
   ping(): Promise<void>;
   close(): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import type { Item } from "@desktally/core/sync/items";
 import {
   bigint,
+  index,
   integer,
   json,
   pgTable,
@@ -36,5 +37,26 @@ export const items = pgTable(
   (table) => [
     primaryKey({ columns: [table.accountId, table.id] }),
     uniqueIndex("items_by_stamp").on(table.accountId, table.stamp),
+  ],
+);
+
+export const rooms = pgTable("rooms", {
+  id: uuid("id").primaryKey(),
+  accountId: owner().unique(),
+  code: text("code").notNull().unique(),
+  secret: text("secret").notNull(),
+  expiresAt: milliseconds("expires_at"),
+});
+
+export const failures = pgTable(
+  "failures",
+  {
+    device: text("device_digest").notNull(),
+    address: text("address_digest").notNull(),
+    expiresAt: milliseconds("expires_at"),
+  },
+  (table) => [
+    index("failures_by_device").on(table.device),
+    index("failures_by_address").on(table.address),
   ],
 );

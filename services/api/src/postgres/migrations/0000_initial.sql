@@ -6,6 +6,12 @@ CREATE TABLE "accounts" (
 	CONSTRAINT "accounts_token_digest_unique" UNIQUE("token_digest")
 );
 --> statement-breakpoint
+CREATE TABLE "failures" (
+	"device_digest" text NOT NULL,
+	"address_digest" text NOT NULL,
+	"expires_at" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "items" (
 	"account_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -14,5 +20,18 @@ CREATE TABLE "items" (
 	CONSTRAINT "items_account_id_id_pk" PRIMARY KEY("account_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "rooms" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"account_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"secret" text NOT NULL,
+	"expires_at" bigint NOT NULL,
+	CONSTRAINT "rooms_account_id_unique" UNIQUE("account_id"),
+	CONSTRAINT "rooms_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rooms" ADD CONSTRAINT "rooms_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "failures_by_device" ON "failures" USING btree ("device_digest");--> statement-breakpoint
+CREATE INDEX "failures_by_address" ON "failures" USING btree ("address_digest");--> statement-breakpoint
 CREATE UNIQUE INDEX "items_by_stamp" ON "items" USING btree ("account_id","stamp");

@@ -1,0 +1,123 @@
+import { digestOf } from "@desktally/core/digest";
+import {
+  MAX_WRONG_CODES,
+  SESSION_MS,
+  type ClientFrame,
+  type Farewell,
+} from "@desktally/core/pairing/frames";
+import { isId } from "@desktally/core/rules";
+import { Mutex } from "async-mutex";
+import { createHmac, randomUUID } from "node:crypto";
+import type { ServerOptions } from "../options";
+import type { Room } from "../store";
+
+const MAX_ADDRESS_FAILURES = 100;
+export const TEACHER = "teacher";
+
+export interface Member {
+  room: Room;
+  /** `TEACHER`, or the name under which the teacher knows this helper. */
+  peer: string;
+  resumeToken?: string;
+}
+
+export interface Caller {
+  address: string;
+  /** From the URL, where only the teacher gives one. */
+  sessionId: string | undefined;
+}
+
+type Frame<Type> = Extract<ClientFrame, { type: Type }>;
+
+const sign = (room: Room, text: string) =>
+  createHmac("sha256", room.secret).update(text).digest("base64url");
+const helperIn = (room: Room, peer: string) => ({
+  room,
+  peer,
+  resumeToken: `${peer}.${sign(room, `resume ${peer}`)}`,
+});
+
+/** Decides who gets into which room. */
+export function createAdmission({ store, now }: ServerOptions) {
+  const live = (room: Room | undefined) => (room && room.expiresAt > now() ? room : undefined);
+  const turns = new Map<string, Mutex>();
+
+  async function closeRoom(id: string) {
+    await store.removeRoom(id);
+    await store.publish({ sessionId: id, frame: { type: "bye", reason: "closed" } });
+  }
+
+  async function host(
+    { token, code, resume }: Frame<"host">,
+    id: string,
+  ): Promise<Member | Farewell> {
+    const accountId = await store.accountFor(digestOf(token));
+    if (!accountId) return "unknownAccount";
+    const existing = await store.findRoom("id", id);
+    if (existing && existing.accountId !== accountId) return "notYours";
+    if (existing) return live(existing) ? { room: existing, peer: TEACHER } : "expired";
+    if (resume) return "closed";
+
+    const previous = await store.findRoom("accountId", accountId);
+    if (previous) await closeRoom(previous.id);
+    const room = { id, accountId, code, secret: randomUUID(), expiresAt: now() + SESSION_MS };
+    return (await store.addRoom(room)) ? { room, peer: TEACHER } : "codeTaken";
+  }
+
+  async function enter(
+    { deviceId, code, sessionId }: Frame<"enter">,
+    from: string,
+  ): Promise<Member | Farewell> {
+    const [device, address] = [digestOf(deviceId), digestOf(from)];
+    const failures = await store.failuresOf(device, address, now());
+    const fromAddress = failures.filter((failure) => failure.address === address);
+    if (!sessionId && fromAddress.length >= MAX_ADDRESS_FAILURES) return "tooManyCodes";
+    // Failures last as long as rooms, so one that expires later came after the room opened.
+    const refuses = (room: Room) =>
+      failures.filter((failure) => failure.device === device && failure.expiresAt >= room.expiresAt)
+        .length >= MAX_WRONG_CODES;
+
+    const room = live(
+      await (sessionId ? store.findRoom("id", sessionId) : store.findRoom("code", code)),
+    );
+    if (room?.code === code)
+      return refuses(room) ? "refused" : helperIn(room, sign(room, `peer ${deviceId}`));
+    if (sessionId && !room) return "closed";
+
+    const failure = { device, address, expiresAt: now() + SESSION_MS };
+    await store.addFailure(failure);
+    failures.push(failure);
+    // If the newest room refuses the device then every room does, whichever it was trying for.
+    const newest = room ?? live(await store.newestRoom());
+    return newest && refuses(newest) ? "refused" : "wrongCode";
+  }
+
+  /** Attempts from one address take turns, so that a burst of them cannot outrun the count. */
+  async function enterInTurn(frame: Frame<"enter">, address: string) {
+    const turn = turns.get(address) ?? new Mutex();
+    turns.set(address, turn);
+    return turn
+      .runExclusive(() => enter(frame, address))
+      .finally(() => turn.isLocked() || turns.delete(address));
+  }
+
+  async function resume({ sessionId, resumeToken }: Frame<"resume">): Promise<Member | Farewell> {
+    const room = await store.findRoom("id", sessionId);
+    if (!room) return "closed";
+    const member = helperIn(room, resumeToken.split(".")[0]!);
+    if (digestOf(member.resumeToken) !== digestOf(resumeToken)) return "notYours";
+    return live(room) ? member : "expired";
+  }
+
+  /** Answers a socket's first frame with its place in a room, or the reason that it has none. */
+  async function admit(
+    frame: ClientFrame,
+    { address, sessionId }: Caller,
+  ): Promise<Member | Farewell> {
+    if (frame.type === "host" && sessionId && isId(sessionId)) return host(frame, sessionId);
+    if (frame.type === "enter") return enterInTurn(frame, address);
+    return frame.type === "resume" ? resume(frame) : "malformed";
+  }
+
+  return { admit, closeRoom };
+}

@@ -1,0 +1,165 @@
+import { randomUUID } from "node:crypto";
+import { on, once } from "node:events";
+import { WebSocket } from "ws";
+import { openAccount } from "../../../tests/support/account";
+import { spawnServer } from "../../../tests/support/process";
+import { breakableRoute } from "../../../tests/support/proxy";
+import { onBothStores, startTestServer } from "../../../tests/support/server";
+
+const bye = (reason) => ({ type: "bye", reason });
+
+async function dial(url, hello, sessionId) {
+  const socket = new WebSocket(`${url}/relay${sessionId ? `?sessionId=${sessionId}` : ""}`);
+  const frames = on(socket, "message");
+  const line = {
+    closed: once(socket, "close").then(([code]) => code),
+    send: (frame) => socket.send(typeof frame === "string" ? frame : JSON.stringify(frame)),
+    next: async () => JSON.parse((await frames.next()).value[0]),
+  };
+  await once(socket, "open");
+  if (hello) line.send(hello);
+  return { ...line, answer: hello && (await line.next()) };
+}
+
+onBothStores((postgres) => {
+  let server, token, teacher, sessionId;
+  const host = (fields, id = randomUUID()) =>
+    dial(server.url, { type: "host", token, code: "111111", ...fields }, id);
+  const enter = (fields, url = server.url) =>
+    dial(url, { type: "enter", deviceId: "phone", code: "111111", ...fields });
+  const outcome = async (line) => (await line).answer.reason ?? "ready";
+
+  beforeEach(async () => {
+    server = await startTestServer({ postgres });
+    ({ token } = await openAccount(server.url));
+    teacher = await host();
+    ({ sessionId } = teacher.answer);
+  });
+  afterEach(() => server.close());
+
+  /** Sends a frame each way, and returns the name under which the teacher knows the helper. */
+  async function exchange(helper) {
+    helper.send({ type: "data", data: "dXA=" });
+    const { peer, data } = await teacher.next();
+    teacher.send({ type: "data", peer, data: "ZG93bg==" });
+    expect([data, (await helper.next()).data]).toEqual(["dXA=", "ZG93bg=="]);
+    return peer;
+  }
+
+  test("frames pass between the teacher and one helper, never between helpers", async () => {
+    const [first, second] = [await enter(), await enter({ deviceId: "other" })];
+    second.send({ type: "data", peer: await exchange(first), data: "aGk=" });
+    expect((await teacher.next()).data).toBe("aGk=");
+    teacher.send({ type: "end" });
+    expect([await first.next(), await second.next()]).toEqual([bye("closed"), bye("closed")]);
+  });
+
+  test("a resume token brings back the same peer, and no other token does", async () => {
+    const helper = await enter();
+    const { resumeToken } = helper.answer;
+    const peer = await exchange(helper);
+    expect(await exchange(await dial(server.url, { type: "resume", sessionId, resumeToken }))).toBe(
+      peer,
+    );
+    const forged = resumeToken.replace(peer, "teacher");
+    expect(
+      await outcome(dial(server.url, { type: "resume", sessionId, resumeToken: forged })),
+    ).toBe("notYours");
+  });
+
+  test("another account cannot claim the room or its code, and hosting needs an account", async () => {
+    const other = await openAccount(server.url);
+    expect(await outcome(host({ token: other.token }, sessionId))).toBe("notYours");
+    expect(await outcome(host({ token: other.token }))).toBe("codeTaken");
+    expect(await outcome(host({ token: "nobody" }))).toBe("unknownAccount");
+    await exchange(await enter());
+  });
+
+  test("starting a session ends the teacher's last one for good", async () => {
+    const helper = await enter();
+    await host({ code: "222222" });
+    expect(await helper.next()).toEqual(bye("closed"));
+    expect(await outcome(host({ resume: true }, sessionId))).toBe("closed");
+    expect(await outcome(enter({ sessionId }))).toBe("closed");
+  });
+
+  test("five wrong codes, even at once, refuse a device for this session only", async () => {
+    const answers = await Promise.all(
+      [1, 2, 3, 4, 5, 6].map(() => outcome(enter({ code: "000000" }))),
+    );
+    expect(answers.sort()).toEqual(["refused", "refused", ...Array(4).fill("wrongCode")]);
+    expect([await outcome(enter()), await outcome(enter({ sessionId }))]).toEqual([
+      "refused",
+      "refused",
+    ]);
+    expect(await outcome(enter({ deviceId: "other" }))).toBe("ready");
+    server.advance(1);
+    await host();
+    expect(await outcome(enter())).toBe("ready");
+  });
+
+  test("100 wrong codes from one address stop typed codes, but not scans", async () => {
+    for (let guess = 0; guess < 100; guess++)
+      await enter({ deviceId: `phone ${guess}`, code: "000000" });
+    expect([await outcome(enter()), await outcome(enter({ sessionId }))]).toEqual([
+      "tooManyCodes",
+      "ready",
+    ]);
+  });
+
+  test("a session ends after ten minutes on the server's clock", async () => {
+    server.advance(540_000);
+    const helper = await enter();
+    expect(helper.answer.msLeft).toBeCloseTo(60_000, -4);
+    server.advance(60_000);
+    expect([await teacher.next(), await helper.next()]).toEqual([bye("expired"), bye("expired")]);
+    expect(await outcome(enter())).toBe("wrongCode");
+  });
+
+  test("a malformed, oversized or forbidden frame ends only its own socket", async () => {
+    for (const frame of [
+      "{",
+      "null",
+      { type: "data", data: "\u0000" },
+      { type: "data", data: "A".repeat(5468) },
+      { type: "end" },
+    ]) {
+      const helper = await enter();
+      helper.send(frame);
+      expect(await helper.next()).toEqual(bye("malformed"));
+    }
+    const [huge, hasty] = [await enter(), await enter()];
+    huge.send({ type: "data", data: "A".repeat(100_000) });
+    for (let count = 0; count < 50; count++) hasty.send({ type: "ping" });
+    expect([await huge.closed, await hasty.closed]).toEqual([1009, 1013]);
+    (await enter()).send({ type: "data", data: "A".repeat(5464) });
+    expect((await teacher.next()).data).toHaveLength(5464);
+  });
+
+  if (postgres) {
+    test("teacher and helper meet across two processes, also after one loses its database", async () => {
+      const route = await breakableRoute(server.databaseUrl);
+      const second = await spawnServer({ DATABASE_URL: route.url });
+      let repeating;
+      try {
+        const helper = await enter({}, second.url);
+        const peer = await exchange(helper);
+        route.cut();
+        await route.mend();
+        repeating = setInterval(() => teacher.send({ type: "data", peer, data: "YmFjaw==" }), 100);
+        expect((await helper.next()).data).toBe("YmFjaw==");
+      } finally {
+        clearInterval(repeating);
+        await second.stop();
+        route.cut();
+      }
+    });
+  } else {
+    test("a socket that says nothing is closed, and one that was admitted is not", async () => {
+      await (
+        await dial(server.url)
+      ).closed;
+      await exchange(await enter());
+    });
+  }
+});
