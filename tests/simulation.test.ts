@@ -21,9 +21,9 @@ afterAll(() => server.close());
 async function simulate(seed, { clocksJump }) {
   const pick = (list) => list[(seed = (seed * 48271) % 2147483647) % list.length];
   const phones = [];
-  const use = (phone) => ((skew = phone.skew), phone);
+  const pickUp = (phone) => ((skew = phone.skew), phone);
   for (const offset of [0, -YEAR, YEAR]) {
-    const phone = use(Object.assign(await openPhone(server.url), { skew: offset }));
+    const phone = pickUp(Object.assign(await openPhone(server.url), { skew: offset }));
     if (phones[0]) phone.vault.set("syncToken", await phones[0].sync.token());
     await phone.run();
     phones.push(phone);
@@ -79,7 +79,7 @@ async function simulate(seed, { clocksJump }) {
 
   const fail = () => Promise.reject(new AxiosError("Network Error"));
   for (let event = 0; event < 120; event++) {
-    const phone = use(pick(phones));
+    const phone = pickUp(pick(phones));
     const happening = pick(["edit", "edit", "edit", "edit", "sync", "sync", "sync", "travel"]);
     if (happening === "edit") await edit(phone);
     if (happening === "travel") {
@@ -100,7 +100,7 @@ async function simulate(seed, { clocksJump }) {
 
   for (const phone of [...phones, ...phones]) {
     phone.around = (send) => send();
-    expect(await use(phone).run()).toEqual({ is: "synced" });
+    expect(await pickUp(phone).run()).toEqual({ is: "synced" });
   }
   const [held, ...others] = await Promise.all(phones.map((phone) => phone.holdings()));
   expect(others).toEqual([held, held]);

@@ -15,4 +15,6 @@ export const teacherBrowser: Device = {
   pickDay,
   writeCsv,
   shareCsv,
+  openSystemSettings: () =>
+    alert("On a phone, this opens DeskTally’s page in the system settings."),
 };

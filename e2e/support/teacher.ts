@@ -75,6 +75,14 @@ export class Teacher extends Screens {
     return key.replaceAll("-", "");
   }
 
+  /** From the home screen, starts a helper session and reads its code. */
+  async startSession(name) {
+    await this.openClass(name, "Helper session", "Start");
+    return this.code();
+  }
+
+  code = () => this.text(/^\d{3} \d{3}$/).textContent();
+
   async enterKey(key) {
     await this.tap(/^Use a recovery key/);
     await this.field("Recovery key").fill(key);

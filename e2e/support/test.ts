@@ -1,6 +1,7 @@
 import { test as base, expect } from "@playwright/test";
 import { serveWebBuild } from "../../dev/server/web";
 import { startTestServer } from "../../tests/support/server";
+import { Helper } from "./helper";
 import { MORNING, Teacher } from "./teacher";
 
 export const test = base.extend({
@@ -47,6 +48,9 @@ export const test = base.extend({
     await equip(page.context());
     await provide(new Teacher(page));
   },
+
+  newHelper: ({ newPhone }, provide) =>
+    provide(async (name) => new Helper(await newPhone()).open(name)),
 
   /** Opens a page in a browser that shares nothing with the others. */
   async newPhone({ equip, browser }, provide) {

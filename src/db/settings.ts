@@ -1,8 +1,11 @@
+import type { HelperSession } from "../types/session";
 import type { Db } from "./database";
 import { findRow, putRows } from "./rows";
 import { settings } from "./schema";
 
 export interface Settings {
+  /** Kept apart from the records, so that nothing from a helper syncs before Confirm. */
+  helperSession: HelperSession | null;
   /** The digest of the token that the versions and the cursor belong to. */
   account: string | null;
   cursor: string | null;
@@ -16,6 +19,7 @@ export interface Settings {
 }
 
 const DEFAULTS: Settings = {
+  helperSession: null,
   account: null,
   cursor: null,
   lastSyncAt: null,

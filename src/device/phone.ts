@@ -1,5 +1,6 @@
 import { serverAddress } from "@desktally/core/server-address";
 import { openDatabaseAsync } from "expo-sqlite";
+import { Linking } from "react-native";
 import type { Device } from "../types/device";
 import { shareCsv, writeCsv } from "./csvFiles";
 import { pickDay } from "./pickDay";
@@ -12,4 +13,5 @@ export const phone: Device = {
   pickDay,
   writeCsv,
   shareCsv,
+  openSystemSettings: () => void Linking.openSettings(),
 };

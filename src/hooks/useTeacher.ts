@@ -6,4 +6,6 @@ export const TeacherContext = createContext<Teacher | null>(null);
 
 export const useTeacher = () => useContext(TeacherContext)!;
 
+export const useHelperSession = () => useStore(useTeacher().session.store).session;
+
 export const useToday = () => useStore(useTeacher().today.store);

@@ -1,5 +1,5 @@
 import { useStackOptions } from "@desktally/ui/useStackOptions";
-import { NavigationContainer } from "@react-navigation/native";
+import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { Archive } from "../screens/Archive";
 import { Check } from "../screens/Check";
@@ -7,15 +7,19 @@ import { ClassDetail } from "../screens/ClassDetail";
 import { ClassEditor } from "../screens/ClassEditor";
 import { Classes } from "../screens/Classes";
 import { Export } from "../screens/Export";
+import { HelperSession } from "../screens/HelperSession";
 import { History } from "../screens/History";
+import { Review } from "../screens/Review";
 import { Settings } from "../screens/Settings";
 import type { Routes } from "../types/routes";
+import { SessionWatcher } from "./SessionWatcher";
 
 const Stack = createNativeStackNavigator<Routes>();
 
 export function Navigator() {
+  const navigation = useNavigationContainerRef<Routes>();
   return (
-    <NavigationContainer documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigation} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={useStackOptions()}>
         <Stack.Screen name="Classes" component={Classes} />
         <Stack.Screen name="Archive" component={Archive} />
@@ -29,7 +33,10 @@ export function Navigator() {
         <Stack.Screen name="History" component={History} />
         <Stack.Screen name="Export" component={Export} />
         <Stack.Screen name="Settings" component={Settings} />
+        <Stack.Screen name="HelperSession" component={HelperSession} />
+        <Stack.Screen name="Review" component={Review} />
       </Stack.Navigator>
+      <SessionWatcher navigation={navigation} />
     </NavigationContainer>
   );
 }

@@ -4,6 +4,8 @@ import { createClient } from "../api/client";
 import { openDatabase } from "../db/database";
 import type { Device } from "../types/device";
 import { createMarkbook } from "./markbook";
+import { createPairing } from "./pairing";
+import { createSession } from "./session";
 import { createSync } from "./sync";
 import { createToday } from "./today";
 
@@ -12,10 +14,11 @@ export async function openTeacher(device: Device) {
   const database = await openDatabase(await device.openSqlite());
   const markbook = await createMarkbook(database);
   const today = createToday();
-  const client = device.apiUrl ? createClient(device.apiUrl) : null;
-  const sync =
-    client &&
-    createSync({ client, secrets: device.secrets, read: database.read, write: markbook.absorb });
+  const session = await createSession(database, markbook);
+  const { apiUrl, secrets } = device;
+  const online = apiUrl ? { apiUrl, secrets, client: createClient(apiUrl) } : null;
+  const pairing = online && createPairing({ ...online, database, session });
+  const sync = online && createSync({ ...online, read: database.read, write: markbook.absorb });
 
   /** Starts the work that goes on in the background, and returns the way to stop it. */
   function start() {
@@ -29,7 +32,9 @@ export async function openTeacher(device: Device) {
     const unsubscribe = markbook.store.subscribe(
       (now, before) => now.edits > before.edits && sync?.request(),
     );
+    const stopPairing = pairing?.follow();
     return () => {
+      stopPairing?.();
       foreground.remove();
       network.remove();
       unsubscribe();
@@ -38,7 +43,7 @@ export async function openTeacher(device: Device) {
     };
   }
 
-  return { device, database, markbook, today, sync, start };
+  return { device, database, markbook, today, sync, session, pairing, start };
 }
 
 export type Teacher = Awaited<ReturnType<typeof openTeacher>>;

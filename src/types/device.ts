@@ -2,7 +2,7 @@ import type { Day } from "@desktally/core/days";
 import type { Overlays } from "@desktally/ui/useOverlays";
 import type { SQLiteDatabase } from "expo-sqlite";
 
-type SecretName = "syncToken" | "relayToken";
+export type SecretName = "syncToken" | "relayToken";
 
 export interface Secrets {
   /** Resolves to null if there is none, and rejects if it cannot be read. */
@@ -23,4 +23,5 @@ export interface Device {
   writeCsv(fileName: string, text: string): string;
   /** Opens the share sheet. The promise may never settle. */
   shareCsv(uri: string): Promise<void>;
+  openSystemSettings(): void;
 }

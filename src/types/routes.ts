@@ -13,6 +13,8 @@ export type Routes = {
   ClassEditor: { classId?: string; copyOf?: string };
   ClassDetail: { classId: string };
   Check: Slot;
+  HelperSession: Slot;
+  Review: undefined;
   /** `month` is any day in it. */
   History: { classId: string; month: Day };
   Export: { classId: string; month: Day; subjectId: string | null };

@@ -1,5 +1,4 @@
 import type { SeatsPerRow } from "@desktally/core/entities";
-import { differingSeats, type Seats } from "@desktally/core/seats";
 import { tally } from "@desktally/core/tally";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
@@ -15,12 +14,11 @@ import type { Marking } from "./useMarking";
 interface Props {
   marking: Marking;
   perRow: SeatsPerRow;
-  /** Flags the seats that differ from these. */
-  against?: Seats;
+  flagged?: readonly number[];
 }
 
 /** The grid with its progress bar and legend, as Check, Review and the helper's Count show it. */
-export function MarkingBoard({ marking, perRow, against }: Props) {
+export function MarkingBoard({ marking, perRow, flagged }: Props) {
   const seats = useStore(marking.store, (state) => state.seats);
   const counts = tally(seats);
   return (
@@ -36,7 +34,7 @@ export function MarkingBoard({ marking, perRow, against }: Props) {
         perRow={perRow}
         onPress={marking.next}
         onHold={marking.previous}
-        flagged={against ? differingSeats(seats, against) : undefined}
+        flagged={flagged}
       />
       <Inline gap="md" style={styles.legend}>
         {MARKS.map((mark) => (

@@ -11,8 +11,8 @@ const TALLEST = 68;
 interface Props {
   seats: Seats;
   perRow: SeatsPerRow;
-  /** Keep both handlers stable, so that a tap renders only its own seat. */
-  onPress: (seat: number) => void;
+  /** Keep both handlers stable, so that a tap renders only its own seat. Without them, it is read-only. */
+  onPress?: (seat: number) => void;
   onHold?: (seat: number) => void;
   /** Shows seats as active or vacant, and lets vacant ones be tapped. */
   editsRoster?: boolean;
@@ -83,7 +83,8 @@ const SeatRow = memo(function SeatRow({
             key={seat}
             seat={seat}
             look={editsRoster && state !== "vacant" ? "active" : state}
-            disabled={!editsRoster && state === "vacant"}
+            disabled={!handlers.onPress || (!editsRoster && state === "vacant")}
+            withGlyph={!editsRoster}
             flagged={!!flagged?.includes(seat)}
             {...handlers}
           />

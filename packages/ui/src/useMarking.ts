@@ -8,11 +8,11 @@ import { useOverlays } from "./useOverlays";
 
 interface Options {
   initial: Seats;
-  /** Hears each change, an undo included. */
-  onChange: (seats: Seats) => void;
+  /** Stores the marks after each change, so that they survive the app being killed. */
+  keep: (seats: Seats) => Promise<void>;
 }
 
-function createMarking({ initial, onChange }: Options, toast: (text: string) => void) {
+function createMarking({ initial, keep }: Options, toast: (text: string) => void) {
   const store = createStore(() => ({ seats: initial, earlier: [] as Seats[] }));
   const current = () => store.getState().seats;
 
@@ -20,7 +20,7 @@ function createMarking({ initial, onChange }: Options, toast: (text: string) => 
     store.setState({ seats, earlier });
     // A device without haptics marks just the same.
     selectionAsync().catch(() => {});
-    onChange(seats);
+    keep(seats).catch(() => toast("This device cannot store changes just now"));
   }
 
   function replace(seats: Seats) {

@@ -60,6 +60,15 @@ export function ClassDetail({ navigation, route }: RouteProps<"ClassDetail">) {
               label="History"
               onPress={() => navigation.navigate("History", { classId, month: date })}
             />
+            {slot && (
+              <Button
+                grow
+                look="dashed"
+                icon="qr-code-outline"
+                label="Helper session"
+                onPress={() => navigation.navigate("HelperSession", slot)}
+              />
+            )}
           </Inline>
           {slot ? (
             <Button

@@ -20,6 +20,7 @@ import { useRead } from "../../hooks/useRead";
 import { useTeacher, useToday } from "../../hooks/useTeacher";
 import type { RouteProps } from "../../types/routes";
 import { ClassCard } from "./components/ClassCard";
+import { SessionNews } from "./components/SessionNews";
 import { KeyAdvice, SyncNews } from "./components/SyncNews";
 import { UnfinishedCheck } from "./components/UnfinishedCheck";
 
@@ -77,6 +78,7 @@ export function Classes({ navigation }: RouteProps<"Classes">) {
       }
     >
       <SyncNews />
+      <SessionNews />
       {reading.data?.drafts.map((draft) => (
         <UnfinishedCheck key={draft.id} draft={draft} />
       ))}

@@ -96,6 +96,7 @@ export function createOverlays() {
       );
       await chosen?.run();
     },
+    dismissAll: () => store.getState().layers.forEach((layer) => layer.dismiss()),
     toast: (text: string) => store.setState({ toast: { id: ++lastId, text } }),
     endToast: () => store.setState({ toast: null }),
   };

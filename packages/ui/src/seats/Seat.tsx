@@ -25,11 +25,20 @@ interface Props {
   look: SeatLook;
   disabled: boolean;
   flagged: boolean;
-  onPress: (seat: number) => void;
+  withGlyph: boolean;
+  onPress?: (seat: number) => void;
   onHold?: (seat: number) => void;
 }
 
-export const Seat = memo(function Seat({ seat, look, disabled, flagged, onPress, onHold }: Props) {
+export const Seat = memo(function Seat({
+  seat,
+  look,
+  disabled,
+  flagged,
+  withGlyph,
+  onPress,
+  onHold,
+}: Props) {
   const styles = useStyles();
   const glyph = MARKS.find(({ status }) => status === look)?.glyph;
   const hold = onHold && !disabled ? () => onHold(seat) : undefined;
@@ -37,7 +46,7 @@ export const Seat = memo(function Seat({ seat, look, disabled, flagged, onPress,
     <Touch
       aria-label={`Seat ${seat}, ${look === "active" ? look : STATE_WORDS[look]}${flagged ? ", differs" : ""}`}
       disabled={disabled}
-      onPress={() => onPress(seat)}
+      onPress={() => onPress?.(seat)}
       onLongPress={hold}
       delayLongPress={HOLD_MS}
       accessibilityActions={hold && HOLD_ACTIONS}
@@ -52,7 +61,7 @@ export const Seat = memo(function Seat({ seat, look, disabled, flagged, onPress,
       >
         {seat}
       </Text>
-      {onHold && (
+      {withGlyph && (
         <View style={styles.glyph}>
           {glyph && <Icon name={glyph} size={GLYPH} tone={INKS[look]} />}
         </View>

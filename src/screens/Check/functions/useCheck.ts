@@ -1,6 +1,5 @@
 import type { CheckRecord } from "@desktally/core/entities";
 import { describeScore } from "@desktally/core/phrases";
-import type { Seats } from "@desktally/core/seats";
 import { useMarking } from "@desktally/ui/useMarking";
 import { useOverlays } from "@desktally/ui/useOverlays";
 import { useEffect, useEffectEvent } from "react";
@@ -14,12 +13,10 @@ import { changedQuestion, overwriteQuestion } from "./questions";
 export function useCheck(check: OpenCheck, title: string) {
   const { ask, toast } = useOverlays();
   const attempt = useAttempt();
-  const warn = () => toast("This device cannot store changes just now");
-  const keep = (seats: Seats) => void check.keep(seats).catch(warn);
-  const marking = useMarking({ initial: check.initial, onChange: keep });
+  const marking = useMarking({ initial: check.initial, keep: check.keep });
   const unsaved = useStore(marking.store, ({ seats }) => seats !== check.untouched);
   const leave = useLeaveGuard(unsaved, "This check has marks that are not saved.", () =>
-    check.discard().catch(warn),
+    attempt(check.discard, "Could not discard the marks"),
   );
 
   const settleDraft = useEffectEvent(async () => {
@@ -27,7 +24,7 @@ export function useCheck(check: OpenCheck, title: string) {
     const answer = await ask(changedQuestion(check.record, check.initial));
     if (!answer) return;
     check.acknowledge();
-    if (answer === "Keep my marks") keep(check.initial);
+    if (answer === "Keep my marks") await attempt(() => check.keep(check.initial));
     else marking.replace(check.untouched);
   });
   useEffect(() => void settleDraft(), []);

@@ -3,11 +3,9 @@ import { slotOf, type CheckRecord } from "@desktally/core/entities";
 import { describeScore } from "@desktally/core/phrases";
 import type { Seats } from "@desktally/core/seats";
 import { Button } from "@desktally/ui/Button";
-import { Labelled } from "@desktally/ui/Labelled";
 import { useOverlays } from "@desktally/ui/useOverlays";
 import { useState } from "react";
-import { DayStepper } from "../../../components/DayStepper";
-import { SubjectChoices } from "../../../components/SubjectChoices";
+import { SlotFields } from "../../../components/SlotFields";
 import { moveRecord } from "../../../db/records";
 import { useAttempt } from "../../../hooks/useAttempt";
 import { useClass } from "../../../hooks/useClasses";
@@ -42,16 +40,7 @@ export function MoveForm({ record, onMoved }: { record: CheckRecord; onMoved: ()
 
   return (
     <>
-      <Labelled label="Date">
-        <DayStepper label="Date" value={to.date} onChange={(date) => setTo({ ...to, date })} />
-      </Labelled>
-      <Labelled label="Subject">
-        <SubjectChoices
-          subjects={subjects}
-          value={to.subjectId}
-          onChange={(subjectId) => setTo({ ...to, subjectId })}
-        />
-      </Labelled>
+      <SlotFields subjects={subjects} value={to} onChange={setTo} />
       <Button
         label="Move"
         disabled={to.date === record.date && to.subjectId === record.subjectId}

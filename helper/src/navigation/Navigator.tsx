@@ -1,0 +1,33 @@
+import { useStackOptions } from "@desktally/ui/useStackOptions";
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useVisitState } from "../hooks/useVisit";
+import { Count } from "../screens/Count";
+import { Done } from "../screens/Done";
+import { Join } from "../screens/Join";
+import { Waiting } from "../screens/Waiting";
+
+const Stack = createNativeStackNavigator();
+
+/** The session decides which one screen exists, so there is no way back to a count that was sent. */
+export function Navigator() {
+  const step = useVisitState((state) => state.step);
+  return (
+    <NavigationContainer documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={useStackOptions()}>
+        {(step.phase === "idle" || step.phase === "joining") && (
+          <Stack.Screen name="Join" component={Join} />
+        )}
+        {step.phase === "waiting" && (
+          <Stack.Screen name="Waiting">{() => <Waiting check={step.check} />}</Stack.Screen>
+        )}
+        {step.phase === "counting" && (
+          <Stack.Screen name="Count">{() => <Count grant={step.grant} />}</Stack.Screen>
+        )}
+        {(step.phase === "submitting" || step.phase === "done") && (
+          <Stack.Screen name="Done">{() => <Done {...step} />}</Stack.Screen>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,57 @@
+import { parseCode } from "@desktally/core/pairing/invitation";
+import { Banner } from "@desktally/ui/Banner";
+import { Button } from "@desktally/ui/Button";
+import { Field } from "@desktally/ui/Field";
+import { Header } from "@desktally/ui/Header";
+import { Screen } from "@desktally/ui/Screen";
+import { space, typeScale } from "@desktally/ui/tokens";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { useVisit, useVisitState } from "../../hooks/useVisit";
+import { Scanner } from "./components/Scanner";
+import { ENDINGS } from "./functions/endings";
+
+export function Join() {
+  const { join } = useVisit();
+  const { step, ending, kept } = useVisitState((state) => state);
+  const [typed, setTyped] = useState("");
+  const [malformed, setMalformed] = useState<string>();
+
+  function joinByCode() {
+    const code = parseCode(typed);
+    if (code) void join({ code });
+    else setMalformed(typed);
+  }
+
+  return (
+    <Screen
+      header={<Header brand title="DeskTally Helper" subtitle="Count homework for your teacher" />}
+      footer={<Button label="Join" busy={step.phase === "joining"} onPress={joinByCode} />}
+    >
+      {ending && <Banner text={ENDINGS[ending]} />}
+      {kept && (
+        <Banner
+          tone="primary"
+          icon="create-outline"
+          text="Your marks are kept. Join the same session again to finish."
+        />
+      )}
+      <Field
+        label="Pairing code"
+        note="On your teacher’s screen"
+        inputMode="numeric"
+        maxFontSizeMultiplier={1.5}
+        value={typed}
+        error={malformed === typed ? "Enter the six digits of the code." : undefined}
+        onChangeText={setTyped}
+        onSubmitEditing={joinByCode}
+        style={styles.code}
+      />
+      <Scanner onScan={join} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { ...typeScale.code, paddingVertical: space.md, textAlign: "center" },
+});

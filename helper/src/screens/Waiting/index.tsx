@@ -1,0 +1,30 @@
+import { Button } from "@desktally/ui/Button";
+import { Empty } from "@desktally/ui/Empty";
+import { Header } from "@desktally/ui/Header";
+import { Screen } from "@desktally/ui/Screen";
+import { Text } from "@desktally/ui/Text";
+import { LinkStatus } from "../../components/LinkStatus";
+import { useVisit } from "../../hooks/useVisit";
+
+export function Waiting({ check }: { check: string | null }) {
+  const { leave } = useVisit();
+  return (
+    <Screen
+      header={<Header brand title="DeskTally Helper" />}
+      footer={<Button look="dashed" label="Cancel" onPress={leave} />}
+    >
+      <Empty
+        icon="hourglass-outline"
+        title="Waiting for teacher approval"
+        line={
+          check
+            ? "Show your teacher this check. Their screen must show the same."
+            : "Your teacher needs to have DeskTally open."
+        }
+      >
+        {check && <Text kind="code">{check}</Text>}
+      </Empty>
+      <LinkStatus />
+    </Screen>
+  );
+}

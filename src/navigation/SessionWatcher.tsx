@@ -1,0 +1,33 @@
+import { useOverlays } from "@desktally/ui/useOverlays";
+import { StackActions, type NavigationContainerRef } from "@react-navigation/native";
+import { useEffect } from "react";
+import { StayAwake } from "@desktally/ui/StayAwake";
+import { useHelperSession, useTeacher } from "../hooks/useTeacher";
+import { isLive } from "../state/session";
+import type { Routes } from "../types/routes";
+
+/** Keeps the screen on during a session, and opens Review when the count arrives. */
+export function SessionWatcher({ navigation }: { navigation: NavigationContainerRef<Routes> }) {
+  const { store } = useTeacher().session;
+  const overlays = useOverlays();
+  const session = useHelperSession();
+
+  useEffect(
+    () =>
+      store.subscribe((now, before) => {
+        if (!now.session?.submission || before.session?.submission) return;
+        const screen = navigation.getCurrentRoute()?.name;
+        // Review must not slide under a thumb that is marking or typing.
+        const busy =
+          screen === "Check" ||
+          screen === "ClassEditor" ||
+          overlays.store.getState().layers.length > 0;
+        if (busy) overlays.toast("The helper’s count is ready to review");
+        else if (screen === "HelperSession") navigation.dispatch(StackActions.replace("Review"));
+        else navigation.navigate("Review");
+      }),
+    [store, navigation, overlays],
+  );
+
+  return session && isLive(session) ? <StayAwake /> : null;
+}

@@ -1,0 +1,48 @@
+import type { JoinRequest } from "@desktally/core/pairing/host";
+import { Button } from "@desktally/ui/Button";
+import { Card } from "@desktally/ui/Card";
+import { Inline } from "@desktally/ui/Layout";
+import { Row } from "@desktally/ui/Row";
+import { Text } from "@desktally/ui/Text";
+import { space } from "@desktally/ui/tokens";
+import { StyleSheet } from "react-native";
+import type { Pairing } from "../../../state/pairing";
+
+interface Props {
+  request: JoinRequest;
+  pairing: Pairing;
+  /** The device that is counting now. */
+  replaces: string | undefined;
+}
+
+export function RequestCard({ request: { id, deviceName, check }, pairing, replaces }: Props) {
+  return (
+    <Card role="group" aria-label={`${deviceName}, check ${check}`}>
+      <Row
+        icon="phone-portrait-outline"
+        title={deviceName}
+        detail={`Approve only if their screen shows this check.${replaces ? ` That ends the count on ${replaces}.` : ""}`}
+        after={
+          <Text kind="counter" style={styles.check}>
+            {check}
+          </Text>
+        }
+      />
+      <Inline style={styles.answers}>
+        <Button
+          grow
+          look="dashed"
+          tone="danger"
+          label="Reject"
+          onPress={() => pairing.reject(id)}
+        />
+        <Button grow label="Approve" onPress={() => pairing.approve(id)} />
+      </Inline>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  check: { marginRight: space.md },
+  answers: { padding: space.lg, paddingTop: 0 },
+});

@@ -1,0 +1,39 @@
+import { Button } from "@desktally/ui/Button";
+import { Empty } from "@desktally/ui/Empty";
+import { Header } from "@desktally/ui/Header";
+import { Screen } from "@desktally/ui/Screen";
+import { useState } from "react";
+import { useHelperSession, useTeacher } from "../../hooks/useTeacher";
+import { isLive } from "../../state/session";
+import type { RouteProps } from "../../types/routes";
+import { LiveSession } from "./components/LiveSession";
+import { SessionSetup } from "./components/SessionSetup";
+
+export function HelperSession({ navigation, route }: RouteProps<"HelperSession">) {
+  const { pairing } = useTeacher();
+  const session = useHelperSession();
+  // A session that had ended before this screen opened is no news.
+  const [bygone] = useState(session && !isLive(session) ? session.id : null);
+  const header = <Header title="Helper session" onBack={navigation.goBack} />;
+
+  if (session?.submission) {
+    return (
+      <Screen
+        header={header}
+        footer={<Button label="Review" onPress={() => navigation.replace("Review")} />}
+      >
+        <Empty
+          icon="clipboard-outline"
+          title="A count is waiting"
+          line="Confirm or discard it before you start another session."
+        />
+      </Screen>
+    );
+  }
+  if (pairing && session && isLive(session))
+    return <LiveSession pairing={pairing} session={session} />;
+  const ended = session && session.id !== bygone ? session : null;
+  return (
+    <SessionSetup header={header} initial={ended?.slot ?? route.params} ended={ended?.state} />
+  );
+}

@@ -1,0 +1,131 @@
+import { newId, type Slot } from "@desktally/core/entities";
+import type { JoinRequest } from "@desktally/core/pairing/host";
+import { newCode } from "@desktally/core/pairing/invitation";
+import type { LinkEnding } from "@desktally/core/pairing/link";
+import { createStore } from "zustand";
+import type { Client } from "../api/client";
+import { canReachRelay, hostOverRelay, type Hosting } from "../api/relay";
+import { relayTokenSources } from "../api/relayAccount";
+import type { Database } from "../db/database";
+import { grantFor } from "../db/grant";
+import type { Secrets } from "../types/device";
+import type { HelperSession } from "../types/session";
+import { isLive, type Session } from "./session";
+
+const CODE_DRAWS = 5;
+
+interface Parts {
+  apiUrl: string;
+  client: Client;
+  secrets: Secrets;
+  database: Database;
+  session: Session;
+}
+
+const IDLE = {
+  connected: false,
+  teacherKey: null as string | null,
+  requests: [] as JoinRequest[],
+  counting: null as JoinRequest | null,
+};
+
+/** The live link of the helper session: who is asking, who is counting, and whether it is up. */
+export function createPairing({ apiUrl, client, secrets, database, session }: Parts) {
+  const store = createStore(() => IDLE);
+  let hosting: Hosting | undefined;
+  // The link carries on if a note of its state cannot be stored.
+  const note = (changes: Partial<HelperSession>) => void session.whileLive(changes).catch(() => {});
+
+  /** Resolves to the session's end once the relay admits it, or to the reason that it did not. */
+  function connect(opening: Omit<HelperSession, "expiresAt">, token: string, expiresAt?: number) {
+    let admitted = expiresAt !== undefined;
+    store.setState(IDLE);
+    return new Promise<number | LinkEnding>((resolve) => {
+      const { id: sessionId, code, grant, answered, submission } = opening;
+      hosting = hostOverRelay({
+        ...{ apiUrl, token, code, expiresAt, sessionId, grant, answered },
+        submitted: submission?.seats ?? null,
+        keep: session.receive,
+        onChange({ requests, counting, answered }) {
+          store.setState({ requests, counting });
+          note({
+            answered,
+            state: counting ? "granted" : requests.length > 0 ? "awaitingApproval" : "open",
+          });
+        },
+        onReady(until, teacherKey) {
+          store.setState({ connected: true, teacherKey });
+          if (admitted) note({ expiresAt: until });
+          admitted = true;
+          resolve(until);
+        },
+        onDrop: () => store.setState({ connected: false }),
+        onEnd(reason) {
+          if (admitted) note({ state: reason === "expired" ? "expired" : "cancelled" });
+          resolve(reason);
+        },
+      });
+    });
+  }
+
+  async function open(slot: Slot) {
+    const grant = await database.read((db) => grantFor(db, slot));
+    for (const [credential, getToken] of relayTokenSources(client, secrets)) {
+      const token = await getToken();
+      for (let draw = 0; token && draw < CODE_DRAWS; draw++) {
+        const opening = {
+          id: newId(),
+          code: newCode(),
+          slot,
+          grant,
+          credential,
+          state: "open" as const,
+          answered: 0,
+          submission: null,
+        };
+        const outcome = await connect(opening, token);
+        if (typeof outcome === "number") return session.begin({ ...opening, expiresAt: outcome });
+        if (outcome === "unreachable")
+          throw new Error("The relay cannot be reached. Check your connection.");
+        if (outcome !== "codeTaken") break;
+      }
+    }
+    throw new Error("The relay refused to open a session.");
+  }
+
+  return {
+    store,
+    isReachable: () => canReachRelay(apiUrl),
+    start: (slot: Slot) =>
+      open(slot).catch((error: unknown) => {
+        hosting?.finish("cancelled");
+        throw error;
+      }),
+    approve: (id: string) => hosting?.approve(id),
+    reject: (id: string) => hosting?.reject(id),
+
+    /** Takes up a session that an earlier run left open, and closes the link whenever a session ends. */
+    follow() {
+      const left = session.store.getState().session;
+      if (left && (isLive(left) || (left.submission && left.expiresAt > Date.now()))) {
+        void secrets
+          .get(left.credential)
+          .catch(() => null)
+          .then(
+            (token) =>
+              void (token ? connect(left, token, left.expiresAt) : note({ state: "cancelled" })),
+          );
+      }
+      const unsubscribe = session.store.subscribe(({ session: now }, { session: before }) => {
+        if (!now || now.state === before?.state || isLive(now) || now.submission) return;
+        hosting?.finish(now.state === "cancelled" ? "cancelled" : "closed");
+      });
+      return () => {
+        unsubscribe();
+        hosting?.hangUp();
+      };
+    },
+  };
+}
+
+export type Pairing = ReturnType<typeof createPairing>;

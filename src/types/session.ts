@@ -1,0 +1,38 @@
+import type { Slot } from "@desktally/core/entities";
+import type { Grant } from "@desktally/core/pairing/messages";
+import type { Seats } from "@desktally/core/seats";
+import type { SecretName } from "./device";
+
+export interface Submission {
+  /** As the helper sent them. */
+  seats: Seats;
+  /** With the teacher's edits in Review. */
+  reviewed: Seats;
+  helperDeviceName: string;
+  submittedAt: number;
+}
+
+/** All of a helper session that outlives the app. Its keys do not. */
+export interface HelperSession {
+  id: string;
+  code: string;
+  slot: Slot;
+  grant: Grant;
+  state:
+    | "open"
+    | "awaitingApproval"
+    | "granted"
+    | "submitted"
+    | "confirmed"
+    | "discarded"
+    | "expired"
+    | "cancelled";
+  /** On this device's clock. */
+  expiresAt: number;
+  /** Which token opened the room. */
+  credential: SecretName;
+  /** How many commitments have been answered. */
+  answered: number;
+  /** Held from its arrival until Confirm or Discard. */
+  submission: Submission | null;
+}
