@@ -19,6 +19,14 @@ inEveryLook((inspect) => {
     await visit("new-detail", ["Keep editing", "Save", /^7B 30/], "Add a subject to start");
     await visit("new-history", ["History"], "No records this month");
     await visit("new-subject", ["Back", "Add subject", "Add"], "Enter a subject name.");
+    await visit("new-date", ["Close", /^Date:/], "Done");
+    await visit(
+      "new-archive",
+      ["Close", "Edit class", "Class actions", /^Archive/, "Archived (1)"],
+      "Archived classes",
+    );
+    await visit("new-archived", [/^7B Archived/], "This class is archived");
+    await visit("new-settings", ["Back", "Back", "Settings"], "Sync off");
     await teacher.fault("open");
     await teacher.page.reload();
     await visit("new-unopened", [], "Could not open your records");
@@ -50,6 +58,47 @@ inEveryLook((inspect) => {
     await teacher.tap("Close", "Export");
     await teacher.radio("Custom range").click();
     await visit("year-export", [], "The file will hold");
+  });
+
+  test.describe(() => {
+    test.use({ withServer: true });
+
+    test("sync and a helper session are accessible and fit", async ({
+      teacher,
+      newHelper,
+      server,
+    }) => {
+      const helper = await newHelper("The classroom’s spare tablet, number 12");
+      const [visit, visitHelper] = [guide(teacher), guide(helper)];
+      await teacher.open();
+      await visit("sync-first", [], "Use a recovery key");
+      await visit("sync-use-key", ["Use a recovery key", "Restore"], "That is not a recovery key");
+      await teacher.tap("Close");
+      await teacher.addClass();
+      await teacher.saveCheck([4, 17]);
+      await teacher.relaunch();
+      await visit("sync-settings", ["Settings"], "Up to date");
+      await visit("sync-key", [/^Show recovery key/], "Your recovery key");
+      await server.stop();
+      await visit(
+        "session-unreachable",
+        ["Close", "Back", /^7B 30/, "Helper session"],
+        "cannot be reached",
+      );
+      await server.start();
+      await visit("session-open", ["Try again", "Start"], "scan this or type the code");
+
+      await visitHelper("helper-join", ["Join"], "Enter the six digits");
+      await helper.join(await teacher.code());
+      await visitHelper("helper-waiting", [], "Show your teacher this check");
+      await visit("session-request", [], "Approve");
+      await visit("session-counting", ["Approve"], "Counting…");
+      await visitHelper("helper-count", ["Mark all submitted", /^Seat 9,/], "27/28");
+      await visitHelper("helper-submit", ["Submit"], "Submit this count?");
+      await visitHelper("helper-done", ["Submit count"], "Your teacher has the count");
+      await visit("session-review", [], "3 differences");
+      await visit("sync-home", ["Back", "Back"], "Keep your recovery key");
+    });
   });
 
   test("30 classes of 12 subjects with the longest names fit", async ({ teacher }) => {

@@ -70,9 +70,9 @@ export class Teacher extends Screens {
     await this.tap("Settings");
     await this.sees("No changes waiting", "Up to date");
     await this.tap(/^Show recovery key/);
-    const key = await this.text(/^(\w{4}-){6}\w\w$/).textContent();
+    const key = await this.text(/^(\w{4}-\s?){6}\w\w$/).textContent();
     await this.tap("Close", "Back");
-    return key.replaceAll("-", "");
+    return key.replace(/\W/g, "");
   }
 
   /** From the home screen, starts a helper session and reads its code. */

@@ -9,7 +9,8 @@ import { secrets } from "./secrets";
 export const phone: Device = {
   apiUrl: serverAddress(process.env.EXPO_PUBLIC_API_URL, { allowHttp: __DEV__ }),
   secrets,
-  openSqlite: () => openDatabaseAsync("desktally.db"),
+  // Android remounts the app when the text size changes, and would close a shared connection under it.
+  openSqlite: () => openDatabaseAsync("desktally.db", { useNewConnection: true }),
   pickDay,
   writeCsv,
   shareCsv,

@@ -69,7 +69,8 @@ export function createSync(parts: SyncParts) {
   return {
     store,
     request,
-    stop: () => clearTimeout(retry),
+    /** Cancels the next retry, after any run under way has scheduled its own. */
+    stop: () => turn.runExclusive(() => clearTimeout(retry)),
     /** The teacher's own request, which gives a token that was refused one more try. */
     async insist() {
       await parts.write(

@@ -1,5 +1,3 @@
-import { addNetworkStateListener } from "expo-network";
-import { AppState } from "react-native";
 import { createClient } from "../api/client";
 import { openDatabase } from "../db/database";
 import type { Device } from "../types/device";
@@ -8,6 +6,7 @@ import { createPairing } from "./pairing";
 import { createSession } from "./session";
 import { createSync } from "./sync";
 import { createToday } from "./today";
+import { onWake } from "./wake";
 
 /** Opens the database and builds every store on it. */
 export async function openTeacher(device: Device) {
@@ -27,18 +26,16 @@ export async function openTeacher(device: Device) {
       void sync?.request();
     };
     wake();
-    const foreground = AppState.addEventListener("change", (state) => state === "active" && wake());
-    const network = addNetworkStateListener(({ isConnected }) => isConnected && wake());
+    const stopWaking = onWake(wake);
     const unsubscribe = markbook.store.subscribe(
       (now, before) => now.edits > before.edits && sync?.request(),
     );
     const stopPairing = pairing?.follow();
     return () => {
       stopPairing?.();
-      foreground.remove();
-      network.remove();
+      stopWaking();
       unsubscribe();
-      sync?.stop();
+      void sync?.stop();
       today.stop();
     };
   }

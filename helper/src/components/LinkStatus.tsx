@@ -2,6 +2,7 @@ import { Countdown } from "@desktally/ui/Countdown";
 import { Inline } from "@desktally/ui/Layout";
 import { StayAwake } from "@desktally/ui/StayAwake";
 import { Text } from "@desktally/ui/Text";
+import { useAnnounce } from "@desktally/ui/useAnnounce";
 import { StyleSheet } from "react-native";
 import { useVisitState } from "../hooks/useVisit";
 
@@ -9,6 +10,7 @@ import { useVisitState } from "../hooks/useVisit";
 export function LinkStatus() {
   const connected = useVisitState((state) => state.connected);
   const room = useVisitState((state) => state.room);
+  useAnnounce(!connected && "Reconnecting");
   return (
     <Inline spread>
       <StayAwake />

@@ -5,6 +5,7 @@ import { Inline } from "./Layout";
 import { Text } from "./Text";
 import { usePalette } from "./theme";
 import { radius, space } from "./tokens";
+import { useAnnounce } from "./useAnnounce";
 
 interface Props {
   text: string;
@@ -15,6 +16,7 @@ interface Props {
 
 export function Banner({ text, tone = "warning", icon = "alert-circle-outline", actions }: Props) {
   const palette = usePalette();
+  useAnnounce(tone !== "primary" && text);
   return (
     <View style={[styles.banner, { borderColor: palette[tone], backgroundColor: palette.surface }]}>
       <Inline style={[styles.message, actions && styles.aboveActions]}>

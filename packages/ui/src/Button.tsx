@@ -33,7 +33,7 @@ export function Button({
   const ink = filled ? "onPrimary" : tone;
   return (
     <Touch
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       disabled={disabled || busy}
       aria-busy={busy}
       style={[

@@ -68,6 +68,7 @@ const useStyles = themed((palette) => ({
   },
   segment: {
     flexGrow: 1,
+    flexShrink: 1,
     minWidth: size.target,
     minHeight: size.target,
     paddingHorizontal: space.xs,

@@ -16,7 +16,7 @@ export function Countdown({ until }: { until: number }) {
   return (
     <Inline gap="xs" style={styles.line}>
       <Icon name="timer-outline" size={16} tone={tone} />
-      <Text role="timer" kind="label" tone={tone} style={styles.digits}>
+      <Text role="timer" maxFontSizeMultiplier={1.4} kind="label" tone={tone} style={styles.digits}>
         {Math.floor(seconds / 60)}:{String(seconds % 60).padStart(2, "0")} left
       </Text>
     </Inline>

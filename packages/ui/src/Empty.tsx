@@ -32,12 +32,9 @@ export function Empty({ icon, title, line, tone = "outline", children }: Props) 
 
 export function Loading() {
   return (
-    <ActivityIndicator
-      aria-label="Loading"
-      size="large"
-      color={usePalette().primary}
-      style={styles.middle}
-    />
+    <Stack accessible role="progressbar" aria-label="Loading" style={styles.middle}>
+      <ActivityIndicator aria-hidden size="large" color={usePalette().primary} />
+    </Stack>
   );
 }
 

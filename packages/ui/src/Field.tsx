@@ -1,24 +1,35 @@
-import { useState, type ReactNode } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { Platform, TextInput, View, type TextInputProps } from "react-native";
 import { Labelled, type LabelProps } from "./Labelled";
 import { themed, usePalette } from "./theme";
-import { radius, size, space, typeScale } from "./tokens";
+import { MOTION_MS, radius, size, space, typeScale } from "./tokens";
 
 interface Props extends LabelProps, Omit<TextInputProps, "onFocus" | "onBlur"> {
   before?: ReactNode;
   after?: ReactNode;
 }
 
-export function Field({ label, note, error, before, after, style, ...input }: Props) {
+export function Field({ label, note, error, before, after, style, autoFocus, ...input }: Props) {
   const styles = useStyles();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
+  const box = useRef<TextInput>(null);
+  // Android opens no keyboard for a field that takes focus before its sheet's window has.
+  const focusLate = autoFocus && Platform.OS === "android";
+  useEffect(() => {
+    if (!focusLate) return;
+    const timer = setTimeout(() => box.current?.focus(), MOTION_MS);
+    return () => clearTimeout(timer);
+  }, [focusLate]);
+
   return (
     <Labelled label={label} note={note} error={error}>
       <View style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
         {before}
         <TextInput
+          ref={box}
           aria-label={label}
+          autoFocus={autoFocus && !focusLate}
           autoCorrect={false}
           autoComplete="off"
           placeholderTextColor={palette.muted}

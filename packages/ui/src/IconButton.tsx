@@ -17,7 +17,7 @@ export function IconButton({ icon, label, onPress, tone = "muted", dashed, disab
   return (
     <Touch
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       disabled={disabled}
       style={[styles.button, dashed && styles.dashed, disabled && styles.disabled]}
     >

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Inline, Stack } from "./Layout";
 import { Text } from "./Text";
+import { useAnnounce } from "./useAnnounce";
 
 export interface LabelProps {
   label: string;
@@ -10,6 +11,7 @@ export interface LabelProps {
 }
 
 export function Labelled({ label, note, error, children }: LabelProps & { children: ReactNode }) {
+  useAnnounce(error);
   return (
     <Stack>
       <Inline spread wrap gap="xs">

@@ -34,6 +34,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
       >
         <KeyboardAvoidingView
           behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
           style={[styles.stage, { paddingTop: insets.top + space.xl }]}
         >
           {layers.map((layer) => (

@@ -18,7 +18,7 @@ export function Screen({ header, footer, list, scrollRef, children }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.ground}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.ground}>
       <View role="main" style={[styles.column, { paddingTop: top, paddingBottom: bottom }]}>
         {header}
         {list ? (

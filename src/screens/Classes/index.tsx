@@ -78,6 +78,7 @@ export function Classes({ navigation }: RouteProps<"Classes">) {
       }
     >
       <SyncNews />
+      <KeyAdvice />
       <SessionNews />
       {reading.data?.drafts.map((draft) => (
         <UnfinishedCheck key={draft.id} draft={draft} />
@@ -109,7 +110,6 @@ export function Classes({ navigation }: RouteProps<"Classes">) {
       ) : (
         <Unread reading={reading} />
       )}
-      <KeyAdvice />
       <Inline wrap>
         {classes.length > 1 && (
           <Button

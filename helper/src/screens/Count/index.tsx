@@ -12,6 +12,7 @@ import { useMarking } from "@desktally/ui/useMarking";
 import { useOverlays } from "@desktally/ui/useOverlays";
 import { useEffect } from "react";
 import { LinkStatus } from "../../components/LinkStatus";
+import { useSystemBack } from "../../hooks/useSystemBack";
 import { useVisit } from "../../hooks/useVisit";
 
 export function Count({ grant }: { grant: Grant }) {
@@ -48,6 +49,8 @@ export function Count({ grant }: { grant: Grant }) {
     )
       visit.leave();
   }
+
+  useSystemBack(leave);
 
   return (
     <Screen

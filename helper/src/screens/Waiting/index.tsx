@@ -4,10 +4,12 @@ import { Header } from "@desktally/ui/Header";
 import { Screen } from "@desktally/ui/Screen";
 import { Text } from "@desktally/ui/Text";
 import { LinkStatus } from "../../components/LinkStatus";
+import { useSystemBack } from "../../hooks/useSystemBack";
 import { useVisit } from "../../hooks/useVisit";
 
 export function Waiting({ check }: { check: string | null }) {
   const { leave } = useVisit();
+  useSystemBack(leave);
   return (
     <Screen
       header={<Header brand title="DeskTally Helper" />}

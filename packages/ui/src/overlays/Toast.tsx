@@ -1,9 +1,10 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Text } from "../Text";
 import { themed } from "../theme";
 import { radius, space } from "../tokens";
+import { useAnnounce } from "../useAnnounce";
 import { Entrance } from "./Entrance";
 
 const VISIBLE_MS = 3000;
@@ -13,11 +14,11 @@ const LIFT = 136;
 export function Toast({ text, onDone }: { text: string; onDone: () => void }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  useAnnounce(text);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
     const timer = setTimeout(onDone, VISIBLE_MS);
     return () => clearTimeout(timer);
-  }, [text, onDone]);
+  }, [onDone]);
   return (
     <View role="status" style={[styles.place, { bottom: bottom + LIFT }]}>
       <Entrance rise={space.md} style={styles.toast}>

@@ -94,7 +94,7 @@ const useStyles = themed((palette) => ({
   glyph: { height: GLYPH + 1 },
   flag: {
     position: "absolute",
-    top: -4,
+    bottom: -4,
     right: -3,
     padding: 2,
     borderRadius: radius.pill,

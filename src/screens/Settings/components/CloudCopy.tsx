@@ -24,7 +24,7 @@ export function CloudCopy({ sync }: { sync: Sync }) {
     const wanted = await sheet<true>("Your recovery key", (close) => (
       <>
         <Text selectable kind="title" centred>
-          {key}
+          {key.replace(/.{20}/, "$&\n")}
         </Text>
         <Text tone="muted">
           Keep it somewhere other than this phone. Anyone who has it can read and change your

@@ -1,7 +1,6 @@
 import { parseInvitation, type Invitation } from "@desktally/core/pairing/invitation";
 import { Banner } from "@desktally/ui/Banner";
 import { Button } from "@desktally/ui/Button";
-import { Text } from "@desktally/ui/Text";
 import { radius } from "@desktally/ui/tokens";
 import { CameraView, useCameraPermissions } from "expo-camera";
 import { useRef, useState } from "react";
@@ -31,12 +30,14 @@ export function Scanner({ onScan }: { onScan: (invitation: Invitation) => void }
     onScan(invitation);
   }
 
-  if (camera === "unavailable" || (permission && !permission.granted && !permission.canAskAgain)) {
+  if (camera === "unavailable" || (camera === "off" && permission?.status === "denied")) {
     return (
-      <Text tone="muted">
-        The camera is not available, so type the code. To scan, allow the camera in the system
-        settings.
-      </Text>
+      <Banner
+        tone="primary"
+        icon="videocam-off-outline"
+        text="The camera is not available, so type the code. To scan, allow the camera in the system settings."
+        actions={[{ label: "Try the camera again", onPress: turnOn }]}
+      />
     );
   }
   if (camera === "off")
