@@ -1,6 +1,7 @@
 import { openAccount } from "../tests/support/account";
 import { query } from "../tests/support/postgres";
 import { tapLine } from "./support/helper";
+import { Teacher } from "./support/teacher";
 import { expect, test } from "./support/test";
 
 test.use({ withServer: true });
@@ -137,9 +138,8 @@ test("a killed teacher app keeps its code, and the helper joins again with its m
   teacher,
 }) => {
   await teacher.relaunch();
-  await teacher.tap(/^A helper is counting/);
+  await teacher.tap(/^Your helper must join again/);
   await teacher.sees("Ask your helper to join again", code);
-  await helper.submit();
   await helper.sees("Your teacher’s app restarted", "Your marks are kept");
   await helper.join(code);
   await teacher.tap("Approve");
@@ -159,6 +159,30 @@ test("expiry while counting tells both sides, and drops the marks", async ({ tea
 test("cancelling tells the helper", async ({ teacher }) => {
   await teacher.tap("Cancel session", "End session");
   await helper.sees("The teacher cancelled the session");
+});
+
+test("a cancel made offline reaches the helper after a restart", async ({ teacher }) => {
+  await teacherLine.cut();
+  await teacher.tap("Cancel session", "End session");
+  await teacher.sees("The session was cancelled");
+  await teacher.relaunch();
+  teacherLine.mend();
+  await helper.sees("That session has ended");
+});
+
+test("a session outlasts one on the teacher's other device, and the cloud copy's deletion", async ({
+  teacher,
+  newPhone,
+}) => {
+  const tablet = new Teacher(await newPhone());
+  await tablet.open();
+  await tablet.enterKey(account.token);
+  await tablet.startSession();
+  await account.send("/accounts/me", { method: "DELETE" });
+  await helper.line.cut();
+  helper.line.mend();
+  await helper.submit();
+  await bothFinish(teacher);
 });
 
 test("Review outlasts expiry and a restart, and keeps the granted roster", async ({

@@ -14,6 +14,24 @@ test("a record moves to another date", async ({ teacher }) => {
   await expect(teacher.records()).toHaveCount(2);
 });
 
+test("unsaved marks do not bring back a moved record unasked", async ({ teacher }) => {
+  await teacher.tap(/^Math, 4 March/, /^Seat 4,/);
+  await teacher.settle();
+  await teacher.relaunch();
+  await teacher.openClass(
+    "7B",
+    "History",
+    "Actions for Math, 4 March 2025",
+    /^Move/,
+    "Previous day",
+    "Move",
+  );
+  await teacher.tap("Back", "Back", /^Unfinished check/, "Decide later", "Save");
+  await teacher.sees("It has been moved or deleted");
+  await teacher.tap("Discard my marks");
+  await teacher.sees("1 of 2 checked");
+});
+
 test("a move asks before it replaces another record", async ({ teacher }) => {
   await teacher.tap("Actions for Math, 4 March 2025", /^Move/);
   await teacher.sees("Move record");

@@ -170,6 +170,26 @@ test.describe("a second phone", () => {
     await expect(teacher.text("two devices")).toBeHidden();
   });
 
+  test("changing the count is not undone by an editor that was open elsewhere", async ({
+    teacher,
+    page,
+  }) => {
+    await second.enterKey(token);
+    await teacher.openClass("7-1", "Edit class");
+    await second.openClass("7-1", "Edit class", "One more", "Save");
+    await second.sees("31 students");
+    await second.relaunch();
+    await second.token();
+    await Promise.all([
+      page.waitForResponse(/pull/),
+      page.evaluate(() => dispatchEvent(new Event("online"))),
+    ]);
+    await teacher.settle();
+    await teacher.radio("red").click();
+    await teacher.tap("Save");
+    await teacher.sees("31 students");
+  });
+
   test("changing a record under a draft lets the teacher choose, on opening and on saving", async ({
     teacher,
   }) => {

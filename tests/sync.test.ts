@@ -1,5 +1,6 @@
 import { AxiosError } from "axios";
-import { removeEntity } from "../src/db/edits";
+import { arrange } from "../src/db/classes";
+import { patchEntity, removeEntity } from "../src/db/edits";
 import { listRecords } from "../src/db/records";
 import { seedClass } from "./support/markbook";
 import { openPhone } from "./support/phone";
@@ -55,6 +56,41 @@ test.each([
   expect(await late.notices()).toEqual([
     `7B · Math · 4 March 2025 was changed on two devices. ${whose} device’s version was kept.`,
   ]);
+});
+
+test("a conflict whose answer was lost is still told, once", async () => {
+  await a.save(slot, "slle");
+  await a.run();
+  jest.spyOn(Date, "now").mockReturnValueOnce(Date.now() + 1000);
+  await b.save(slot, "ssss");
+  for (b.around of [loseAnswer, (send) => send(), (send) => send()]) await b.run();
+  expect(await b.notices()).toEqual([expect.stringContaining("This device’s version was kept")]);
+});
+
+test("a save whose answer was lost is no conflict with edits built on it", async () => {
+  await a.save(slot, "snnn");
+  a.around = loseAnswer;
+  await a.run();
+  await b.run();
+  for (const seats of ["ssnn", "sssn"]) await b.save(slot, seats).then(b.run);
+  a.around = (send) => send();
+  await a.run();
+  expect([await recordsOf(a), await a.notices()]).toMatchObject([[{ seats: "sssn" }], []]);
+});
+
+test("a later reorder on one phone does not undo a roster edit on another", async () => {
+  const other = await b.write((db) => seedClass(db, "8A"));
+  jest
+    .spyOn(Date, "now")
+    .mockReturnValueOnce(Date.now() + 1000)
+    .mockReturnValueOnce(Date.now() + 2000)
+    .mockReturnValueOnce(Date.now() + 2000);
+  await a.write((db) => patchEntity(db, "class", slot.classId, { studentCount: 6 }));
+  await b.write((db) => arrange(db, "class", [other.classId, slot.classId]));
+  for (const phone of [a, b]) await phone.run();
+  expect((await b.holdings()).classes).toContainEqual(
+    expect.objectContaining({ name: "7B", studentCount: 6 }),
+  );
 });
 
 test("a save made during a push stays pending", async () => {

@@ -30,5 +30,6 @@ export async function addClass(db: Db, fields: ClassFields, subjectNames: readon
 }
 
 export async function arrange(db: Db, kind: ListedKind, ids: readonly string[]) {
-  for (const [order, id] of ids.entries()) await patchEntity(db, kind, id, { order });
+  for (const [order, id] of ids.entries())
+    await patchEntity(db, kind, id, { order }, { minor: true });
 }

@@ -8,8 +8,13 @@ import { getSetting } from "./settings";
 
 // Every change that the teacher makes to a class, subject or record passes through this file.
 
-async function stamp(db: Db, kind: Kind, id: string, deleted: boolean) {
-  const now = Date.now() + (await getSetting(db, "clockOffset"));
+interface Manner {
+  /** Dates the change just after the last version, so that any real edit on another device beats it. */
+  minor?: boolean;
+}
+
+async function stamp(db: Db, kind: Kind, id: string, deleted: boolean, { minor }: Manner = {}) {
+  const now = minor ? 0 : Date.now() + (await getSetting(db, "clockOffset"));
   const last = await findRow(db, versions, id);
   await putRows(db, versions, [
     {
@@ -24,9 +29,14 @@ async function stamp(db: Db, kind: Kind, id: string, deleted: boolean) {
   ]);
 }
 
-export async function putEntity<K extends Kind>(db: Db, kind: K, entity: Entities[K]) {
+export async function putEntity<K extends Kind>(
+  db: Db,
+  kind: K,
+  entity: Entities[K],
+  manner?: Manner,
+) {
   await putRows(db, TABLES[kind as Kind], [entity]);
-  await stamp(db, kind, entity.id, false);
+  await stamp(db, kind, entity.id, false, manner);
 }
 
 export async function requireEntity<K extends Kind>(db: Db, kind: K, id: string) {
@@ -41,10 +51,11 @@ export async function patchEntity<K extends Kind>(
   kind: K,
   id: string,
   patch: Partial<Entities[K]>,
+  manner?: Manner,
 ) {
   const before = await requireEntity(db, kind, id);
   const after = { ...before, ...patch };
-  if (JSON.stringify(after) !== JSON.stringify(before)) await putEntity(db, kind, after);
+  if (JSON.stringify(after) !== JSON.stringify(before)) await putEntity(db, kind, after, manner);
 }
 
 export async function removeEntity(db: Db, kind: Kind, id: string) {

@@ -27,6 +27,9 @@ export async function openCheck(database: Database, markbook: Markbook, slot: Sl
     discard,
     /** Whether a record with these seats is other than the one that the marks started from. */
     isOutdatedBy: (seats: Seats | null) => seats !== startedFrom,
+    /** Whether the record that the marks started from has since been moved or deleted. */
+    hasLostRecord: async () =>
+      startedFrom !== null && !(await database.read((db) => findRecord(db, slot))),
     /** The teacher has seen the record as it is now. */
     acknowledge: () => void (startedFrom = saved),
     keep: (seats: Seats) =>

@@ -5,14 +5,13 @@ import type { LinkEnding } from "@desktally/core/pairing/link";
 import { createStore } from "zustand";
 import type { Client } from "../api/client";
 import { canReachRelay, hostOverRelay, type Hosting } from "../api/relay";
-import { relayTokenSources } from "../api/relayAccount";
 import type { Database } from "../db/database";
 import { grantFor } from "../db/grant";
 import type { Secrets } from "../types/device";
 import type { HelperSession } from "../types/session";
 import { isLive, type Session } from "./session";
 
-const CODE_DRAWS = 5;
+const OPENING_TRIES = 5;
 
 interface Parts {
   apiUrl: string;
@@ -33,8 +32,18 @@ const IDLE = {
 export function createPairing({ apiUrl, client, secrets, database, session }: Parts) {
   const store = createStore(() => IDLE);
   let hosting: Hosting | undefined;
+  let starting: Promise<void> | null = null;
   // The link carries on if a note of its state cannot be stored.
   const note = (changes: Partial<HelperSession>) => void session.whileLive(changes).catch(() => {});
+
+  // Sessions use an empty account of this install's own, never sync's. So they work with sync off,
+  // outlast a change of cloud copy, and two devices that share one do not end each other's.
+  const storedToken = () => secrets.get("relayToken").catch(() => null);
+  async function freshToken() {
+    const { token } = await client.createAccount();
+    await secrets.set("relayToken", token);
+    return token;
+  }
 
   /** Resolves to the session's end once the relay admits it, or to the reason that it did not. */
   function connect(opening: Omit<HelperSession, "expiresAt">, token: string, expiresAt?: number) {
@@ -70,55 +79,58 @@ export function createPairing({ apiUrl, client, secrets, database, session }: Pa
 
   async function open(slot: Slot) {
     const grant = await database.read((db) => grantFor(db, slot));
-    for (const [credential, getToken] of relayTokenSources(client, secrets)) {
-      const token = await getToken();
-      for (let draw = 0; token && draw < CODE_DRAWS; draw++) {
-        const opening = {
-          id: newId(),
-          code: newCode(),
-          slot,
-          grant,
-          credential,
-          state: "open" as const,
-          answered: 0,
-          submission: null,
-        };
-        const outcome = await connect(opening, token);
-        if (typeof outcome === "number") return session.begin({ ...opening, expiresAt: outcome });
-        if (outcome === "unreachable")
-          throw new Error("The relay cannot be reached. Check your connection.");
-        if (outcome !== "codeTaken") break;
-      }
+    let token = (await storedToken()) ?? (await freshToken());
+    for (let tries = 0; tries < OPENING_TRIES; tries++) {
+      const opening = {
+        id: newId(),
+        code: newCode(),
+        slot,
+        grant,
+        state: "open" as const,
+        answered: 0,
+        submission: null,
+      };
+      const outcome = await connect(opening, token);
+      if (typeof outcome === "number") return session.begin({ ...opening, expiresAt: outcome });
+      if (outcome === "unreachable")
+        throw new Error("The relay cannot be reached. Check your connection.");
+      if (outcome === "unknownAccount") token = await freshToken();
     }
     throw new Error("The relay refused to open a session.");
+  }
+
+  function closeIfOver(now: HelperSession) {
+    if (!isLive(now) && !now.submission)
+      hosting?.finish(now.state === "cancelled" ? "cancelled" : "closed");
+  }
+
+  /** Even a session that has ended is taken up, since the relay may not have heard that it did. */
+  async function takeUp(left: HelperSession) {
+    const token = await storedToken();
+    if (!token) return note({ state: "cancelled" });
+    void connect(left, token, left.expiresAt);
+    closeIfOver(left);
   }
 
   return {
     store,
     isReachable: () => canReachRelay(apiUrl),
     start: (slot: Slot) =>
-      open(slot).catch((error: unknown) => {
-        hosting?.finish("cancelled");
-        throw error;
-      }),
+      (starting ??= open(slot)
+        .catch((error: unknown) => {
+          hosting?.finish("cancelled");
+          throw error;
+        })
+        .finally(() => (starting = null))),
     approve: (id: string) => hosting?.approve(id),
     reject: (id: string) => hosting?.reject(id),
 
-    /** Takes up a session that an earlier run left open, and closes the link whenever a session ends. */
+    /** Takes up the session that an earlier run left, and closes the link whenever a session ends. */
     follow() {
       const left = session.store.getState().session;
-      if (left && (isLive(left) || (left.submission && left.expiresAt > Date.now()))) {
-        void secrets
-          .get(left.credential)
-          .catch(() => null)
-          .then(
-            (token) =>
-              void (token ? connect(left, token, left.expiresAt) : note({ state: "cancelled" })),
-          );
-      }
+      if (left && (isLive(left) || left.expiresAt > Date.now())) void takeUp(left);
       const unsubscribe = session.store.subscribe(({ session: now }, { session: before }) => {
-        if (!now || now.state === before?.state || isLive(now) || now.submission) return;
-        hosting?.finish(now.state === "cancelled" ? "cancelled" : "closed");
+        if (now && now.state !== before?.state) closeIfOver(now);
       });
       return () => {
         unsubscribe();

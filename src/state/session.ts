@@ -2,7 +2,7 @@ import { makeRecord } from "@desktally/core/entities";
 import type { Seats } from "@desktally/core/seats";
 import { createStore } from "zustand";
 import type { Database, Db } from "../db/database";
-import { saveRecord } from "../db/records";
+import { findRecord, saveRecord } from "../db/records";
 import { getSetting, putSettings } from "../db/settings";
 import type { HelperSession } from "../types/session";
 import type { Markbook } from "./markbook";
@@ -45,17 +45,19 @@ export async function createSession(database: Database, markbook: Markbook) {
       update(({ submission }) => !!submission && { submission: { ...submission, reviewed } }),
     discard: () => update(() => ({ state: "discarded", submission: null })),
 
-    /** Makes the count the official record, on the terms of `saveRecord`. */
-    async confirm(seats: Seats, replacing: Seats | null) {
+    /** Makes the count the official record. If the slot no longer holds what was `shown`, returns what it does. */
+    async confirm(seats: Seats, shown: Seats | null) {
       const session: HelperSession = {
         ...store.getState().session!,
         state: "confirmed",
         submission: null,
       };
       const obstacle = await markbook.edit(async (db) => {
-        const other = await saveRecord(db, makeRecord(session.slot, seats, "helper"), replacing);
-        if (!other) await putSettings(db, { helperSession: session });
-        return other;
+        const saved = (await findRecord(db, session.slot))?.seats ?? null;
+        if (saved !== shown) return { seats: saved };
+        await saveRecord(db, makeRecord(session.slot, seats, "helper"), shown);
+        await putSettings(db, { helperSession: session });
+        return null;
       });
       if (!obstacle) store.setState({ session });
       return obstacle;

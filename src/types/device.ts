@@ -2,7 +2,7 @@ import type { Day } from "@desktally/core/days";
 import type { Overlays } from "@desktally/ui/useOverlays";
 import type { SQLiteDatabase } from "expo-sqlite";
 
-export type SecretName = "syncToken" | "relayToken";
+type SecretName = "syncToken" | "relayToken";
 
 export interface Secrets {
   /** Resolves to null if there is none, and rejects if it cannot be read. */

@@ -1,7 +1,6 @@
 import type { Slot } from "@desktally/core/entities";
 import type { Grant } from "@desktally/core/pairing/messages";
 import type { Seats } from "@desktally/core/seats";
-import type { SecretName } from "./device";
 
 export interface Submission {
   /** As the helper sent them. */
@@ -29,8 +28,6 @@ export interface HelperSession {
     | "cancelled";
   /** On this device's clock. */
   expiresAt: number;
-  /** Which token opened the room. */
-  credential: SecretName;
   /** How many commitments have been answered. */
   answered: number;
   /** Held from its arrival until Confirm or Discard. */

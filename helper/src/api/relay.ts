@@ -52,8 +52,9 @@ export function joinOverRelay({
         onChange,
       });
       onReady(sessionId, expiresAt);
-      guest.repeat();
+      guest.repeat({ afterBreak: true });
     },
+    onTeacherBack: () => guest?.repeat({ afterBreak: true }),
     onData: (data) => guest?.receive(data),
     onDrop,
     onEnd,

@@ -63,12 +63,14 @@ export function createVisit({ apiUrl, name, storage }: Device) {
       deviceId,
       deviceName: name,
       ticket,
-      onReady: (sessionId, expiresAt) =>
+      onReady(sessionId, expiresAt) {
         store.setState(({ step }) => ({
           room: { sessionId, expiresAt },
           connected: true,
           step: step.phase === "joining" ? { phase: "waiting", check: null } : step,
-        })),
+        }));
+        if (!keptSeats()) dropMarks();
+      },
       onChange(step) {
         if (step.phase === "ended") return end(step.reason);
         if (step.phase === "done") dropMarks();

@@ -1,17 +1,17 @@
 import type { RelayFrame } from "@desktally/core/pairing/frames";
-import type { Item } from "@desktally/core/sync/items";
+import type { HeldItem } from "@desktally/core/sync/merge";
 
 export interface Stamped {
   /** The server's own time for the change: unique in the account, and rising in commit order. */
   stamp: number;
-  item: Item;
+  item: HeldItem;
 }
 
 /** An account that no other push can touch until the work on it ends. */
 export interface LockedAccount {
   lastStamp: number;
   itemCount: number;
-  find(ids: string[]): Promise<Item[]>;
+  find(ids: string[]): Promise<HeldItem[]>;
   /** Stores `changes`, `added` of them new, then removes the children of `deletedParents`. */
   write(changes: Stamped[], added: number, deletedParents: string[]): Promise<void>;
 }

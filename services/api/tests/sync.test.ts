@@ -38,7 +38,7 @@ onBothStores((postgres) => {
       server: record({ seats: "svss", at: 5, base: 0 }),
       device: record({ seats: "nvnn", ...times }),
     };
-    await account.push(versions.server);
+    await account.push(record(), versions.server);
     const { overwritten } = await account.push(versions.device);
     expect(overwritten).toEqual(
       conflict === null ? [] : [{ id: record().id, kept, conflict, item: versions.server }],

@@ -27,7 +27,7 @@ import { UnfinishedCheck } from "./components/UnfinishedCheck";
 export function Classes({ navigation }: RouteProps<"Classes">) {
   const today = useToday();
   const { sheet } = useOverlays();
-  const { sync } = useTeacher();
+  const { sync, pairing } = useTeacher();
   const askForKey = useRecoveryKeySheet();
   const all = useClasses();
   const reading = useRead(
@@ -79,7 +79,7 @@ export function Classes({ navigation }: RouteProps<"Classes">) {
     >
       <SyncNews />
       <KeyAdvice />
-      <SessionNews />
+      {pairing && <SessionNews pairing={pairing} />}
       {reading.data?.drafts.map((draft) => (
         <UnfinishedCheck key={draft.id} draft={draft} />
       ))}

@@ -48,4 +48,5 @@ export type RelayFrame =
   | { type: "ready"; sessionId: string; msLeft: number; resumeToken?: string }
   | { type: "data"; data: string; peer?: string }
   | { type: "pong" }
+  | { type: "teacherBack" }
   | { type: "bye"; reason: Farewell };

@@ -41,14 +41,14 @@ export function createGuest({ sessionId, deviceName, teacherKey, send, onChange 
   const become = (next: GuestState) => onChange((state = next));
   const end = (reason: GuestEnding) => become({ phase: "ended", reason });
 
-  /** Sends whatever has not been answered yet, encrypted anew. */
-  function repeat() {
+  /** Sends whatever is unanswered, encrypted anew. `afterBreak` also asks whether an approval still stands. */
+  function repeat({ afterBreak = false } = {}) {
     if (state.phase === "submitting") {
       post({
         type: "message",
         sealed: channel!.seal({ type: "submit", payload: { marks: marksOf(state.seats) } }),
       });
-    } else if (state.phase === "waiting") {
+    } else if (state.phase === "waiting" || (afterBreak && state.phase === "counting")) {
       post(
         channel
           ? {

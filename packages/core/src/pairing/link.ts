@@ -17,12 +17,22 @@ interface LinkOptions {
   expiresAt?: number;
   onReady(ready: Extract<RelayFrame, { type: "ready" }>, expiresAt: number): void;
   onData(data: string, peer: string): void;
+  onTeacherBack?(): void;
   onDrop(): void;
   onEnd(reason: LinkEnding): void;
 }
 
 /** A socket to the relay, for either app. Once admitted, it reconnects until the session runs out. */
-export function openLink({ url, hello, expiresAt, onReady, onData, onDrop, onEnd }: LinkOptions) {
+export function openLink({
+  url,
+  hello,
+  expiresAt,
+  onReady,
+  onData,
+  onTeacherBack,
+  onDrop,
+  onEnd,
+}: LinkOptions) {
   let socket: WebSocket | null = null;
   let ready = false;
   let missed = 0;
@@ -62,6 +72,7 @@ export function openLink({ url, hello, expiresAt, onReady, onData, onDrop, onEnd
   function hear(frame: RelayFrame) {
     missed = 0;
     if (frame.type === "data") onData(frame.data, frame.peer ?? "");
+    if (frame.type === "teacherBack") onTeacherBack?.();
     if (frame.type === "bye") end(frame.reason);
     if (frame.type === "ready") {
       ready = true;

@@ -70,8 +70,9 @@ export function itemProblem(value: unknown): string | null {
       disableStackTrace: true,
     });
   } catch (error) {
-    if (error instanceof ValidationError) return error.message.slice(0, MAX_REASON);
-    throw error;
+    return error instanceof ValidationError
+      ? error.message.slice(0, MAX_REASON)
+      : "item is nested too deeply to be read";
   }
   if (live?.kind === "class") return rosterProblem(live);
   return live?.kind === "record" ? recordProblem(live) : null;

@@ -61,6 +61,8 @@ export async function openRelay(options: ServerOptions) {
         msLeft: member.room.expiresAt - now(),
         resumeToken: member.resumeToken,
       });
+      if (frame.type === "host" && frame.resume)
+        await store.publish({ sessionId: member.room.id, frame: { type: "teacherBack" } });
     }
 
     function fail(error: unknown) {

@@ -1,6 +1,6 @@
 import { isoOf, MAX_AHEAD_MS } from "@desktally/core/sync/clock";
 import { isFinal, parentIds, type Item } from "@desktally/core/sync/items";
-import { merge } from "@desktally/core/sync/merge";
+import { merge, type HeldItem } from "@desktally/core/sync/merge";
 import { itemProblem } from "@desktally/core/sync/validation";
 import { fromWire, toWire, type PushResult, type WireItem } from "@desktally/core/sync/wire";
 import type { LockedAccount, SyncStore } from "../store";
@@ -36,7 +36,7 @@ export function applyPush(store: SyncStore, accountId: string, values: unknown[]
 async function settle(account: LockedAccount, items: Item[], now: number, result: PushResult) {
   const related = new Set(items.flatMap((item) => [item.id, ...parentIds(item)]));
   const held = new Map((await account.find([...related])).map((item) => [item.id, item]));
-  const winners = new Map<string, Item>();
+  const winners = new Map<string, HeldItem>();
   let added = 0;
 
   for (const item of items) {
@@ -45,18 +45,19 @@ async function settle(account: LockedAccount, items: Item[], now: number, result
     const deletedParent = parentIds(item)
       .map((parent) => held.get(parent))
       .find((parent) => parent && isFinal(parent));
-    const rival = deletedParent ?? stored;
+    const against = deletedParent ?? stored;
+    let winner: HeldItem | undefined = item;
 
     if (stored && stored.kind !== item.kind) {
       result.rejected.push({ id, reason: `id already belongs to a ${stored.kind}` });
       continue;
     }
-    if (rival) {
-      const { kept, conflict } = merge(rival, item);
-      if (kept === "both") result.accepted.push(id);
-      else if (kept === "server" || conflict)
+    if (against) {
+      const { kept, conflict, rival, next } = merge(against, item);
+      if (kept === "server" || conflict)
         result.overwritten.push({ id, kept, conflict, item: toWire(rival) });
-      if (kept !== "device") continue;
+      if (kept === "server") continue;
+      winner = next;
     } else if (account.itemCount + added >= MAX_ACCOUNT_ITEMS) {
       result.rejected.push({ id, reason: `the account is full, at ${MAX_ACCOUNT_ITEMS} items` });
       continue;
@@ -64,8 +65,7 @@ async function settle(account: LockedAccount, items: Item[], now: number, result
       added++;
     }
     result.accepted.push(id);
-    held.set(id, item);
-    winners.set(id, item);
+    if (winner) for (const map of [held, winners]) map.set(id, winner);
   }
 
   if (winners.size > 0) {

@@ -29,23 +29,27 @@ export function useCheck(check: OpenCheck, title: string) {
   });
   useEffect(() => void settleDraft(), []);
 
-  async function save(replacing: CheckRecord | null): Promise<void> {
+  async function save(replacing?: CheckRecord): Promise<void> {
     const seats = marking.current();
     const obstacle = await check.save(seats, replacing?.seats ?? null);
     if (!obstacle) {
       toast(`Saved ${title}: ${describeScore(seats)}`);
       return leave();
     }
-    const answer = check.isOutdatedBy(obstacle.seats)
-      ? await ask(changedQuestion(obstacle, seats))
-      : await ask(overwriteQuestion(obstacle, seats));
-    if (answer === "Keep the saved record") {
-      await check.discard();
-      leave();
-    } else if (answer) {
-      await save(obstacle);
-    }
+    if (check.isOutdatedBy(obstacle.seats)) await choose(obstacle);
+    else if (await ask(overwriteQuestion(obstacle, seats))) await save(obstacle);
   }
 
-  return { marking, save: () => attempt(() => save(null)) };
+  async function choose(changed?: CheckRecord) {
+    const answer = await ask(changedQuestion(changed, marking.current()));
+    if (answer === "Keep my marks") return save(changed);
+    if (!answer) return;
+    await check.discard();
+    leave();
+  }
+
+  return {
+    marking,
+    save: () => attempt(async () => ((await check.hasLostRecord()) ? choose() : save())),
+  };
 }

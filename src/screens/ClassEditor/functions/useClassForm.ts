@@ -2,6 +2,7 @@ import { CLASS_COLOURS, isActive } from "@desktally/core/entities";
 import { classForm } from "@desktally/core/forms";
 import { tidyName } from "@desktally/core/names";
 import { fitRoster, parseStudentCount } from "@desktally/core/roster";
+import { blankSeats } from "@desktally/core/seats";
 import { useOverlays } from "@desktally/ui/useOverlays";
 import { useNavigation } from "@react-navigation/native";
 import { useFormik } from "formik";
@@ -45,6 +46,14 @@ const fieldsOf = ({
   colour,
 });
 
+/** Only what the teacher changed, so that Save undoes nothing that sync brought in meanwhile. */
+const editedFields = (before: ClassFields, after: ClassFields): Partial<ClassFields> => ({
+  ...(after.name !== before.name && { name: after.name }),
+  ...(after.colour !== before.colour && { colour: after.colour }),
+  ...(after.seatsPerRow !== before.seatsPerRow && { seatsPerRow: after.seatsPerRow }),
+  ...(blankSeats(after) !== blankSeats(before) && fitRoster(after)),
+});
+
 export function useClassForm({ classId, copyOf }: Routes["ClassEditor"]) {
   const navigation = useNavigation<Navigation>();
   const { markbook, database } = useTeacher();
@@ -72,8 +81,8 @@ export function useClassForm({ classId, copyOf }: Routes["ClassEditor"]) {
   }
 
   async function update(values: Values) {
-    const fields = fieldsOf(values);
-    const warnings = await rosterWarnings(editing!, fields, () =>
+    const fields = editedFields(fieldsOf(initialValues), fieldsOf(values));
+    const warnings = await rosterWarnings(editing!, { ...editing!, ...fields }, () =>
       database.read((db) => listRecords(db, { classId })),
     );
     const question = {

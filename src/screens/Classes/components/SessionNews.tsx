@@ -2,7 +2,9 @@ import { dotted } from "@desktally/core/phrases";
 import { Card } from "@desktally/ui/Card";
 import { Row } from "@desktally/ui/Row";
 import { useNavigation } from "@react-navigation/native";
+import { useStore } from "zustand";
 import { useHelperSession } from "../../../hooks/useTeacher";
+import type { Pairing } from "../../../state/pairing";
 import type { Navigation } from "../../../types/routes";
 import type { HelperSession } from "../../../types/session";
 
@@ -14,7 +16,8 @@ const TITLES: Partial<Record<HelperSession["state"], string>> = {
 };
 
 /** The way back to a session that is open, or to the count that it left. */
-export function SessionNews() {
+export function SessionNews({ pairing }: { pairing: Pairing }) {
+  const counting = useStore(pairing.store, (state) => state.counting);
   const navigation = useNavigation<Navigation>();
   const session = useHelperSession();
   const title = session && TITLES[session.state];
@@ -29,7 +32,7 @@ export function SessionNews() {
         chevron
         icon="qr-code-outline"
         tone="violet"
-        title={title}
+        title={session.state === "granted" && !counting ? "Your helper must join again" : title}
         detail={dotted(session.grant.className, session.grant.subject)}
         onPress={open}
       />

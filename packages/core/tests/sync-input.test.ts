@@ -43,6 +43,7 @@ test("any value in any field of an item gets a verdict, never an exception", () 
     }),
     { numRuns: 2000 },
   );
+  expect(itemProblem(JSON.parse("[".repeat(20_000) + "]".repeat(20_000)))).toMatch(/^item/);
 });
 
 test("a release build takes only an https address", () => {
