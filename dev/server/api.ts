@@ -4,7 +4,7 @@ import { Hono } from "hono";
 import { cors } from "hono/cors";
 import { setTimeout as sleep } from "node:timers/promises";
 
-export interface Switches {
+interface Switches {
   delayMs?: number;
   status?: 401 | 500 | null;
 }

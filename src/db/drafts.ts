@@ -4,7 +4,7 @@ import type { Db } from "./database";
 import { findRow, putRows } from "./rows";
 import { drafts } from "./schema";
 
-export type Draft = typeof drafts.$inferSelect;
+type Draft = typeof drafts.$inferSelect;
 
 export const listDrafts = (db: Db) => db.select().from(drafts).orderBy(drafts.date);
 

@@ -13,6 +13,7 @@ import { Review } from "../screens/Review";
 import { Settings } from "../screens/Settings";
 import type { Routes } from "../types/routes";
 import { SessionWatcher } from "./SessionWatcher";
+import { TapShield } from "./TapShield";
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -20,7 +21,10 @@ export function Navigator() {
   const navigation = useNavigationContainerRef<Routes>();
   return (
     <NavigationContainer ref={navigation} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={useStackOptions()}>
+      <Stack.Navigator
+        screenOptions={useStackOptions()}
+        screenLayout={({ children }) => <TapShield>{children}</TapShield>}
+      >
         <Stack.Screen name="Classes" component={Classes} />
         <Stack.Screen name="Archive" component={Archive} />
         <Stack.Screen name="ClassEditor" component={ClassEditor} />

@@ -9,7 +9,7 @@ import { markFailed } from "../db/sync/outbox";
 const FIRST_RETRY_MS = 5_000;
 const LONGEST_RETRY_MS = 300_000;
 
-export type SyncOutcome =
+type SyncOutcome =
   { is: "synced" | "offline" } | { is: "error"; reason: string } | { is: "off"; reason: OffReason };
 
 /** Runs sync in the background, one run at a time, and tries again after a failure. */

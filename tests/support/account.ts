@@ -1,7 +1,7 @@
 import { makeRecord, newId } from "@desktally/core/entities";
 import { toWire } from "@desktally/core/sync/wire";
 
-export const T0 = Date.parse("2025-03-04T00:00:00Z");
+const T0 = Date.parse("2025-03-04T00:00:00Z");
 
 const wire = (kind, content, at = 0, base = null, id = content.id) =>
   toWire({

@@ -56,6 +56,7 @@ test.each([
   ...names.apostrophe,
   ...["SEPT2", "1-Mar", "March 2025", "9:30", "7 A", "7pm", "$5", "(7)", "1,000", ".5", "1 1/2"],
   ...["false", "#N/A", "123456789012", "3月1日", "2025-03-04", "1.2.3", "＠x", "7 - 1", "7e-1"],
+  ...["7+", "Tue Mar 4 2025", "1 May 2025 9:00 AM"],
 ])("%s gets an apostrophe", (name) => expect(keepAsText(name)).toBe(`'${name}`));
 
 test("any name stays in its own cell, and no cell starts a formula", () => {
