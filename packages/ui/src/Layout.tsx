@@ -8,7 +8,7 @@ interface Props extends ViewProps {
 }
 
 export function Stack({ gap = "sm", fill, style, ...rest }: Props) {
-  return <View {...rest} style={[{ gap: space[gap] }, fill && styles.fill, style]} />;
+  return <View {...rest} style={[gaps[gap], fill && styles.fill, style]} />;
 }
 
 export function Inline({
@@ -21,6 +21,10 @@ export function Inline({
     <Stack {...rest} style={[styles.inline, wrap && styles.wrap, spread && styles.spread, style]} />
   );
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,11 +1,10 @@
 import type { SeatsPerRow } from "@desktally/core/entities";
-import { tally } from "@desktally/core/tally";
-import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { Icon } from "./Icon";
 import { Inline, Stack } from "./Layout";
 import { SeatGrid } from "./SeatGrid";
+import { Figure } from "./seats/Figure";
 import { MARKS } from "./seats/looks";
 import { TallyBar } from "./TallyBar";
 import { Text } from "./Text";
@@ -17,55 +16,45 @@ interface Props {
   flagged?: readonly number[];
 }
 
-/** The grid with its progress bar and legend, as Check, Review and the helper's Count show it. */
-export function MarkingBoard({ marking, perRow, flagged }: Props) {
-  const seats = useStore(marking.store, (state) => state.seats);
-  const counts = tally(seats);
+/**
+ * The grid with its progress bar and legend, as Check, Review and the helper's Count show it.
+ * Each part follows the marks by itself, so that a tap renders only what it changes.
+ */
+export function MarkingBoard(props: Props) {
   return (
     <Stack style={styles.board}>
       <Inline>
-        <TallyBar counts={counts} />
+        <Bar {...props} />
         <Text kind="label" style={styles.rate}>
-          {counts.rate}%
+          <Figure marking={props.marking} of="rate" />%
         </Text>
       </Inline>
-      <SeatGrid
-        seats={seats}
-        perRow={perRow}
-        onPress={marking.next}
-        onHold={marking.previous}
-        flagged={flagged}
-      />
+      <Grid {...props} />
       <Inline gap="md" style={styles.legend}>
-        {MARKS.map((mark) => (
-          <LegendEntry key={mark.status} mark={mark} count={counts[mark.status]} />
+        {MARKS.map(({ status, glyph, tone }) => (
+          <Inline key={status} gap="xs">
+            <Icon name={glyph} size={14} tone={tone} />
+            <Text kind="small" tone="muted" maxFontSizeMultiplier={1.3}>
+              <Figure marking={props.marking} of={status} /> {status}
+            </Text>
+          </Inline>
         ))}
       </Inline>
-      {hint}
+      <Text kind="small" tone="muted" centred>
+        Tap for the next status, hold for the previous one
+      </Text>
     </Stack>
   );
 }
 
-const hint = (
-  <Text kind="small" tone="muted" centred>
-    Tap for the next status, hold for the previous one
-  </Text>
-);
+function Bar({ marking }: Props) {
+  return <TallyBar counts={useStore(marking.store, (state) => state.counts)} />;
+}
 
-const LegendEntry = memo(function LegendEntry({
-  mark,
-  count,
-}: {
-  mark: (typeof MARKS)[number];
-  count: number;
-}) {
-  return (
-    <Inline gap="xs">
-      <Icon name={mark.glyph} size={14} tone={mark.tone} />
-      <Text kind="small" tone="muted" maxFontSizeMultiplier={1.3}>{`${count} ${mark.status}`}</Text>
-    </Inline>
-  );
-});
+function Grid({ marking, ...rest }: Props) {
+  const seats = useStore(marking.store, (state) => state.seats);
+  return <SeatGrid seats={seats} onPress={marking.next} onHold={marking.previous} {...rest} />;
+}
 
 const styles = StyleSheet.create({
   board: { flexGrow: 1 },

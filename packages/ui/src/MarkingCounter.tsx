@@ -1,6 +1,5 @@
-import { tally } from "@desktally/core/tally";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { useStore } from "zustand";
+import { Figure } from "./seats/Figure";
 import { Text } from "./Text";
 import type { Marking } from "./useMarking";
 
@@ -9,13 +8,12 @@ const MAX_SCALE = 1.3;
 
 /** "23/28", at a fixed width so that the title beside it never wraps anew and moves the seats. */
 export function MarkingCounter({ marking }: { marking: Marking }) {
-  const { submitted, active } = tally(useStore(marking.store, (state) => state.seats));
   const minWidth = WIDEST * Math.min(useWindowDimensions().fontScale, MAX_SCALE);
   return (
     <Text kind="counter" maxFontSizeMultiplier={MAX_SCALE} style={[styles.counter, { minWidth }]}>
-      {submitted}
+      <Figure marking={marking} of="submitted" />
       <Text kind="title" tone="muted">
-        /{active}
+        /<Figure marking={marking} of="active" />
       </Text>
     </Text>
   );

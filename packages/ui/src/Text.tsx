@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
-import { usePalette } from "./theme";
+import { themed } from "./theme";
 import { typeScale, type Tone } from "./tokens";
 
 interface Props extends TextProps {
@@ -10,15 +10,19 @@ interface Props extends TextProps {
 }
 
 export function Text({ kind = "body", tone = "text", centred, heading, style, ...rest }: Props) {
-  const color = usePalette()[tone];
+  const ink = useInks()[tone];
   return (
     <NativeText
       role={heading && "heading"}
       aria-level={heading}
       {...rest}
-      style={[styles[kind], centred && styles.centred, { color }, style]}
+      style={[styles[kind], centred && styles.centred, ink, style]}
     />
   );
 }
+
+const useInks = themed((palette) =>
+  Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }])),
+);
 
 const styles = StyleSheet.create({ ...typeScale, centred: { textAlign: "center" } });

@@ -13,11 +13,15 @@ interface Options {
 }
 
 function createMarking({ initial, keep }: Options, toast: (text: string) => void) {
-  const store = createStore(() => ({ seats: initial, earlier: [] as Seats[] }));
+  const store = createStore(() => ({
+    seats: initial,
+    counts: tally(initial),
+    earlier: [] as Seats[],
+  }));
   const current = () => store.getState().seats;
 
   function show(seats: Seats, earlier: Seats[]) {
-    store.setState({ seats, earlier });
+    store.setState({ seats, counts: tally(seats), earlier });
     // A device without haptics marks just the same.
     selectionAsync().catch(() => {});
     keep(seats).catch(() => toast("This device cannot store changes just now"));
@@ -35,7 +39,7 @@ function createMarking({ initial, keep }: Options, toast: (text: string) => void
     previous: (seat: number) => replace(stepSeat(current(), seat, -1)),
     markAll() {
       replace(submitRemaining(current()));
-      const { late, excused } = tally(current());
+      const { late, excused } = store.getState().counts;
       const kept = [
         late > 0 && counted(late, "late seat"),
         excused > 0 && counted(excused, "excused seat"),

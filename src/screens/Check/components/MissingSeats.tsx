@@ -35,7 +35,10 @@ export function MissingSeats({ marking, title, date }: Props) {
         style={[styles.list, { height }]}
       >
         <Text tone="muted" numberOfLines={2} maxFontSizeMultiplier={MAX_SCALE}>
-          Not submitted <Numbers marking={marking} />
+          Not submitted{" "}
+          <Text kind="label">
+            <Numbers marking={marking} />
+          </Text>
         </Text>
       </Touch>
       <IconButton
@@ -49,7 +52,7 @@ export function MissingSeats({ marking, title, date }: Props) {
 }
 
 function Numbers({ marking }: { marking: Marking }) {
-  return <Text kind="label">{useStore(marking.store, listMissing)}</Text>;
+  return useStore(marking.store, listMissing);
 }
 
 const styles = StyleSheet.create({
