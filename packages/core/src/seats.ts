@@ -46,8 +46,8 @@ export const rosterOf = (seats: Seats): Roster => ({
   vacantSeats: seatsIn(seats, "vacant"),
 });
 
-export const hasRoster = (seats: Seats, roster: Roster) =>
-  blankSeats(rosterOf(seats)) === blankSeats(roster);
+/** The same roster, with every mark taken off. */
+export const unmarked = (seats: Seats): Seats => seats.replace(/[^v]/g, "n");
 
 /** Whether a student sat there: the seat exists and is not vacant. */
 export const isOccupied = (seats: Seats, seat: number) => (seats[seat - 1] ?? "v") !== "v";

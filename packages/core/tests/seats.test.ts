@@ -1,6 +1,6 @@
 import { anyRoster, anySeats, fc } from "../../../tests/support/properties";
 import { describeRest, describeScore, nameSeats } from "../src/phrases";
-import { blankSeats, hasRoster, reseat, rosterOf, stepSeat, submitRemaining } from "../src/seats";
+import { blankSeats, reseat, rosterOf, stepSeat, submitRemaining, unmarked } from "../src/seats";
 import { tally } from "../src/tally";
 
 const score = (submitted, active) => "s".repeat(submitted).padEnd(active, "n");
@@ -50,7 +50,7 @@ test("on another roster, every mark is either kept or named as dropped", () => {
   fc.assert(
     fc.property(anySeats, anyRoster, (before, roster) => {
       const { seats, dropped } = reseat(before, roster);
-      expect(hasRoster(seats, roster)).toBe(true);
+      expect(unmarked(seats)).toBe(blankSeats(roster));
       const lost = [...before].flatMap((letter, i) =>
         "sle".includes(letter) && seats[i] !== letter ? i + 1 : [],
       );

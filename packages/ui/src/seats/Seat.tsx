@@ -1,4 +1,5 @@
 import { STATE_WORDS } from "@desktally/core/phrases";
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { memo } from "react";
 import { View } from "react-native";
 import { Icon } from "../Icon";
@@ -9,7 +10,13 @@ import { Touch } from "../Touch";
 import { MARKS, type SeatLook } from "./looks";
 
 const HOLD_MS = 350;
-const GLYPH = 14;
+/** As characters of the icon font, so that a tap changes text and mounts nothing. */
+const GLYPHS = Object.fromEntries(
+  MARKS.map(({ status, glyph }) => [
+    status,
+    String.fromCodePoint(Number(Ionicons.glyphMap[glyph])),
+  ]),
+);
 const HOLD_ACTIONS = [{ name: "previous", label: "Previous status" }];
 const INKS: Record<SeatLook, Tone> = {
   active: "primary",
@@ -40,7 +47,6 @@ export const Seat = memo(function Seat({
   onHold,
 }: Props) {
   const styles = useStyles();
-  const glyph = MARKS.find(({ status }) => status === look)?.glyph;
   const hold = onHold && !disabled ? () => onHold(seat) : undefined;
   return (
     <Touch
@@ -62,9 +68,9 @@ export const Seat = memo(function Seat({
         {seat}
       </Text>
       {withGlyph && (
-        <View style={styles.glyph}>
-          {glyph && <Icon name={glyph} size={GLYPH} tone={INKS[look]} />}
-        </View>
+        <Text aria-hidden allowFontScaling={false} tone={INKS[look]} style={styles.glyph}>
+          {GLYPHS[look] ?? " "}
+        </Text>
       )}
       {flagged && (
         <View style={styles.flag}>
@@ -91,7 +97,7 @@ const useStyles = themed((palette) => ({
   vacant: { backgroundColor: palette.divider, borderColor: palette.divider },
   number: { fontWeight: "700", lineHeight: 21, fontVariant: ["tabular-nums"], userSelect: "none" },
   struck: { fontWeight: "400", textDecorationLine: "line-through" },
-  glyph: { height: GLYPH + 1 },
+  glyph: { fontFamily: Ionicons.getFontFamily(), height: 15, lineHeight: 15, userSelect: "none" },
   flag: {
     position: "absolute",
     bottom: -4,

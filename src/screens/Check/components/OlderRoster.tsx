@@ -1,6 +1,6 @@
 import { describeRoster, nameSeats, STATE_WORDS } from "@desktally/core/phrases";
 import type { Roster } from "@desktally/core/roster";
-import { blankSeats, differingSeats, reseat, rosterOf, STATUSES } from "@desktally/core/seats";
+import { blankSeats, differingSeats, reseat, STATUSES, unmarked } from "@desktally/core/seats";
 import { Banner } from "@desktally/ui/Banner";
 import type { Marking } from "@desktally/ui/useMarking";
 import { useOverlays } from "@desktally/ui/useOverlays";
@@ -11,7 +11,7 @@ const ADOPT = "Use current roster";
 /** Says when the check's roster is not the class's current one, and offers to change it. */
 export function OlderRoster({ marking, roster }: { marking: Marking; roster: Roster }) {
   const { ask } = useOverlays();
-  const own = useStore(marking.store, ({ seats }) => blankSeats(rosterOf(seats)));
+  const own = useStore(marking.store, ({ seats }) => unmarked(seats));
   const changed = differingSeats(own, blankSeats(roster));
   if (changed.length === 0) return null;
 
