@@ -109,6 +109,16 @@ test("acceptance 6: a start after the end is an error, and makes no file", async
   expect(downloads).toEqual([]);
 });
 
+test("History scrolls through a whole month of the sample year", async ({ teacher, page }) => {
+  await page.goto("/?sample=year");
+  await teacher.openClass("7B", "History", "Previous month");
+  await teacher.record("Math, 28 February").hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(teacher.record("Science, 3 February")).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [50] });
+});
+
 test("a write that fails says so and keeps what was entered", async ({ teacher }) => {
   await teacher.tap("New class");
   await teacher.field("Class name").fill("7B");

@@ -1,5 +1,7 @@
+import { digestOf } from "@desktally/core/digest";
 import { AxiosError } from "axios";
 import { arrange } from "../src/db/classes";
+import { listDrafts, putDraft } from "../src/db/drafts";
 import { patchEntity, removeEntity } from "../src/db/edits";
 import { listRecords } from "../src/db/records";
 import { seedClass } from "./support/markbook";
@@ -136,6 +138,30 @@ test.each([
   a.secrets.get = get;
   expect(await a.run()).toEqual({ is: "off", reason: "keyLost" });
   expect([await a.holdings(), a.vault]).toEqual(before);
+});
+
+test("a draft is never sent", async () => {
+  await a.write((db) => putDraft(db, { ...slot, seats: "snnn", startedFrom: null }));
+  for (const phone of [a, b]) await phone.run();
+  expect([await recordsOf(b), await b.read(listDrafts)]).toEqual([[], []]);
+});
+
+test("entering its own key refills a server that lost data, and no phone goes back a version", async () => {
+  await a.save(slot, "snnn");
+  for (const phone of [a, b]) await phone.run();
+  await a.save(slot, "ssnn").then(a.run);
+  const token = await a.sync.token();
+  const accountId = await server.store.accountFor(digestOf(token));
+  await server.store.eraseAccount(accountId);
+  await server.store.addAccount(accountId, digestOf(token));
+  server.advance(1000);
+
+  await b.sync.join(token);
+  for (const phone of [b, a, a, b]) await phone.run();
+  expect([...(await recordsOf(a)), ...(await recordsOf(b))]).toMatchObject([
+    { seats: "ssnn" },
+    { seats: "ssnn" },
+  ]);
 });
 
 test("a token that outlived a reinstall brings everything back", async () => {

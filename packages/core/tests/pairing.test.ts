@@ -1,3 +1,5 @@
+import { x25519 } from "@noble/curves/ed25519.js";
+import { base64 } from "@scure/base";
 import { fc } from "../../../tests/support/properties";
 import { marksOf } from "../src/marks";
 import { commitmentTo, newKeyPair, newNonce, openChannel } from "../src/pairing/channel";
@@ -280,4 +282,17 @@ test("only our own QR code is an invitation", () => {
   ]) {
     expect(parseInvitation(text)).toBeNull();
   }
+});
+
+test("the handshake gives the values in docs/protocol.md", () => {
+  const bytes = (value) => new Uint8Array(32).fill(value);
+  const share = (secret, nonce) => ({
+    key: base64.encode(x25519.getPublicKey(bytes(secret))),
+    nonce: base64.encode(bytes(nonce)),
+  });
+  const [teacher, helper] = [share(1, 3), share(2, 4)];
+  expect(commitmentTo(sessionId, helper)).toBe("ihYjQvZrDi/y+9f4Z5/ZCxYUBJr91NO4pZn2CinIzy0=");
+  expect(
+    openChannel({ sessionId, side: "helper", secretKey: bytes(2), teacher, helper }).check,
+  ).toBe("0YH2");
 });

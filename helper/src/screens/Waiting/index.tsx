@@ -24,7 +24,11 @@ export function Waiting({ check }: { check: string | null }) {
             : "Your teacher needs to have DeskTally open."
         }
       >
-        {check && <Text kind="code">{check}</Text>}
+        {check && (
+          <Text kind="code" maxFontSizeMultiplier={1.5}>
+            {check}
+          </Text>
+        )}
       </Empty>
       <LinkStatus />
     </Screen>

@@ -22,7 +22,7 @@ export function NewSubjects({ form }: { form: ClassForm }) {
   return (
     <Stack>
       <SubjectField
-        placeholder="Add subjects now or later"
+        placeholder="Now or later"
         value={subjectName}
         error={form.errors.subjectName}
         onChangeText={form.handleChange("subjectName")}

@@ -22,12 +22,10 @@ export function RequestCard({ request: { id, deviceName, check }, pairing, repla
         icon="phone-portrait-outline"
         title={deviceName}
         detail={`Approve only if their screen shows this check.${replaces ? ` That ends the count on ${replaces}.` : ""}`}
-        after={
-          <Text kind="counter" style={styles.check}>
-            {check}
-          </Text>
-        }
       />
+      <Text kind="code" centred maxFontSizeMultiplier={1.5}>
+        {check}
+      </Text>
       <Inline style={styles.answers}>
         <Button
           grow
@@ -43,6 +41,5 @@ export function RequestCard({ request: { id, deviceName, check }, pairing, repla
 }
 
 const styles = StyleSheet.create({
-  check: { marginRight: space.md },
-  answers: { padding: space.lg, paddingTop: 0 },
+  answers: { padding: space.lg, paddingTop: space.sm },
 });
