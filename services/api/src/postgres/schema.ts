@@ -1,4 +1,4 @@
-import type { Item } from "@desktally/core/sync/items";
+import type { HeldItem } from "@desktally/core/sync/merge";
 import {
   bigint,
   index,
@@ -32,7 +32,7 @@ export const items = pgTable(
     id: uuid("id").notNull(),
     stamp: milliseconds("stamp"),
     // Unlike jsonb, json keeps the order of keys, on which comparing two versions relies.
-    item: json("item").$type<Item>().notNull(),
+    item: json("item").$type<HeldItem>().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.accountId, table.id] }),
