@@ -6,6 +6,15 @@ import { seedClass } from "./support/markbook";
 import { openPhone } from "./support/phone";
 import { startTestServer } from "./support/server";
 
+// Ids settle the order of lists, so random ones would keep a seed from repeating its run.
+jest.mock("uuid", () => {
+  let count = 0;
+  return {
+    ...jest.requireActual("uuid"),
+    v4: () => `00000000-0000-4000-8000-${String(++count).padStart(12, "0")}`,
+  };
+});
+
 const YEAR = 365 * 86_400_000;
 let trueTime = Date.parse("2025-03-04T00:00:00Z");
 let skew = 0;
