@@ -12,6 +12,12 @@ let server, a, b, slot;
 const loseAnswer = async (send) => (await send(), Promise.reject(new AxiosError("Network Error")));
 const recordsOf = (phone) => phone.read((db) => listRecords(db, {}));
 
+/** Does `work` as if `ms` from now. */
+function later(ms, work) {
+  const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() + ms);
+  return work().finally(() => clock.mockRestore());
+}
+
 beforeAll(async () => (server = await startTestServer()));
 afterAll(() => server.close());
 afterEach(() => jest.restoreAllMocks());
@@ -47,8 +53,7 @@ test.each([
   ["newer", "This"],
 ])("the %s of two offline saves arrives second, and its phone is told", async (second, whose) => {
   await a.save(slot, "snnn");
-  jest.spyOn(Date, "now").mockReturnValueOnce(Date.now() + 1000);
-  await b.save(slot, "ssss");
+  await later(5000, () => b.save(slot, "ssss"));
   const [early, late] = second === "older" ? [b, a] : [a, b];
   for (const phone of [early, late, early]) await phone.run();
   expect([...(await recordsOf(a)), ...(await recordsOf(b))]).toMatchObject([
@@ -63,8 +68,7 @@ test.each([
 test("a conflict whose answer was lost is still told, once", async () => {
   await a.save(slot, "slle");
   await a.run();
-  jest.spyOn(Date, "now").mockReturnValueOnce(Date.now() + 1000);
-  await b.save(slot, "ssss");
+  await later(5000, () => b.save(slot, "ssss"));
   for (b.around of [loseAnswer, (send) => send(), (send) => send()]) await b.run();
   expect(await b.notices()).toEqual([expect.stringContaining("This device’s version was kept")]);
 });
@@ -82,13 +86,10 @@ test("a save whose answer was lost is no conflict with edits built on it", async
 
 test("a later reorder on one phone does not undo a roster edit on another", async () => {
   const other = await b.write((db) => seedClass(db, "8A"));
-  jest
-    .spyOn(Date, "now")
-    .mockReturnValueOnce(Date.now() + 1000)
-    .mockReturnValueOnce(Date.now() + 2000)
-    .mockReturnValueOnce(Date.now() + 2000);
-  await a.write((db) => patchEntity(db, "class", slot.classId, { studentCount: 6 }));
-  await b.write((db) => arrange(db, "class", [other.classId, slot.classId]));
+  await later(5000, () =>
+    a.write((db) => patchEntity(db, "class", slot.classId, { studentCount: 6 })),
+  );
+  await later(10_000, () => b.write((db) => arrange(db, "class", [other.classId, slot.classId])));
   for (const phone of [a, b]) await phone.run();
   expect((await b.holdings()).classes).toContainEqual(
     expect.objectContaining({ name: "7B", studentCount: 6 }),
