@@ -101,19 +101,10 @@ test("a double tap on Save writes once and goes back one screen", async ({ teach
   await expect(teacher.records()).toHaveCount(1);
 });
 
-test("the second half of a double tap does not land on the next screen", async ({
-  teacher,
-  page,
-}) => {
+test("the second half of a double tap does not land on the next screen", async ({ teacher }) => {
   await teacher.openClass();
   await teacher.button("Check").hover({ position: { x: 330, y: 25 } });
-  await page.clock.pauseAt((await page.evaluate("Date.now()")) + 5000);
-  for (let tap = 0; tap < 2; tap++) {
-    await page.mouse.down();
-    await page.mouse.up();
-    await teacher.sees("0/28");
-  }
-  await page.clock.resume();
+  await teacher.doubleTapInto("0/28");
   await teacher.tap("Back");
   await teacher.sees("Not checked yet");
 });

@@ -147,3 +147,16 @@ test("a session works with sync off, and uploads nothing", async ({
     await (await openAccount(server.url, await page.evaluate("localStorage.relayToken"))).pullAll(),
   ).toEqual([]);
 });
+
+test("a double tap on Join does not land on Cancel", async ({ teacher, newHelper }) => {
+  const code = await teacher.startSession();
+  const helper = await newHelper();
+  const { page } = helper;
+  await page.clock.install();
+  await page.reload();
+  await helper.field("Pairing code").fill(code);
+  await helper.button("Join").hover();
+  await helper.doubleTapInto("Show your teacher this check");
+  await teacher.tap("Approve");
+  await helper.sees("7B · Math");
+});

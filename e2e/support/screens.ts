@@ -33,6 +33,18 @@ export class Screens {
     }
   }
 
+  /** Taps twice where the pointer is, with the clock stopped and the next screen up in between. */
+  async doubleTapInto(text) {
+    const { clock, mouse } = this.page;
+    await clock.pauseAt((await this.page.evaluate("Date.now()")) + 5000);
+    for (let tap = 0; tap < 2; tap++) {
+      await mouse.down();
+      await mouse.up();
+      await this.sees(text);
+    }
+    await clock.resume();
+  }
+
   async sees(...texts) {
     for (const text of texts) await expect(this.text(text)).toBeVisible();
   }

@@ -1,3 +1,4 @@
+import { TapShield } from "@desktally/ui/TapShield";
 import { useStackOptions } from "@desktally/ui/useStackOptions";
 import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
@@ -13,7 +14,6 @@ import { Review } from "../screens/Review";
 import { Settings } from "../screens/Settings";
 import type { Routes } from "../types/routes";
 import { SessionWatcher } from "./SessionWatcher";
-import { TapShield } from "./TapShield";
 
 const Stack = createNativeStackNavigator<Routes>();
 

@@ -1,3 +1,4 @@
+import { TapShield } from "@desktally/ui/TapShield";
 import { useStackOptions } from "@desktally/ui/useStackOptions";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
@@ -14,7 +15,10 @@ export function Navigator() {
   const step = useVisitState((state) => state.step);
   return (
     <NavigationContainer documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={useStackOptions()}>
+      <Stack.Navigator
+        screenOptions={useStackOptions()}
+        screenLayout={({ children }) => <TapShield>{children}</TapShield>}
+      >
         {(step.phase === "idle" || step.phase === "joining") && (
           <Stack.Screen name="Join" component={Join} />
         )}
