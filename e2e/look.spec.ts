@@ -1,3 +1,4 @@
+import { openAccount, tombstoneOf } from "../tests/support/account";
 import { test } from "./support/test";
 import { inEveryLook } from "./support/tour";
 
@@ -18,6 +19,9 @@ inEveryLook((inspect) => {
     await visit("new-discard", ["Back"], "Discard unsaved changes?");
     await visit("new-detail", ["Keep editing", "Save", /^7B 30/], "Add a subject to start");
     await visit("new-history", ["History"], "No records this month");
+    await teacher.fault("read");
+    await visit("new-unread", ["Previous month"], "Could not read your records");
+    await teacher.fault("");
     await visit("new-subject", ["Back", "Add subject", "Add"], "Enter a subject name.");
     await visit("new-date", ["Close", /^Date:/], "Done");
     await visit(
@@ -97,7 +101,22 @@ inEveryLook((inspect) => {
       await visitHelper("helper-submit", ["Submit"], "Submit this count?");
       await visitHelper("helper-done", ["Submit count"], "Your teacher has the count");
       await visit("session-review", [], "3 differences");
+      await visit("session-waiting", ["Back", "Helper session"], "A count is waiting");
       await visit("sync-home", ["Back", "Back"], "Keep your recovery key");
+      await visitHelper(
+        "helper-no-camera",
+        ["Disconnect", "Scan QR code"],
+        "camera is not available",
+      );
+
+      // Another device deletes the class, and the app hears of it on returning to the front.
+      const account = await openAccount(server.url, await teacher.token());
+      const classRoom = (await account.pullAll()).find(({ kind }) => kind === "class");
+      await teacher.openClass();
+      await account.push(tombstoneOf(classRoom));
+      await teacher.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+      await visit("sync-deleted", [], "This class has been deleted");
+      await visit("session-deleted", ["Back", /^Review helper result/], "Math has been deleted");
     });
   });
 
