@@ -10,7 +10,7 @@ import type { Sync } from "../state/sync";
 
 /** Returns the way to ask for a recovery key and join its account. */
 export function useRecoveryKeySheet() {
-  const { ask, sheet, toast } = useOverlays();
+  const { confirmLoss, sheet, toast } = useOverlays();
   const attempt = useAttempt();
 
   return async (sync: Sync) => {
@@ -21,12 +21,11 @@ export function useRecoveryKeySheet() {
     toast("Recovery key accepted");
     const { leftBehind } = joined;
     if (!leftBehind) return;
-    const answer = await ask({
+    const answer = await confirmLoss({
       title: "Delete the earlier cloud copy?",
       message:
         "This device’s records now sync under the key you entered. Its earlier copy is still on the server; keep it if another device uses it.",
-      answers: ["Delete earlier copy"],
-      danger: "Delete earlier copy",
+      verb: "Delete earlier copy",
       cancel: "Keep it",
     });
     if (answer)

@@ -7,7 +7,7 @@ type Keyed = SQLiteTable & { id: SQLiteColumn };
 /** A list bound as one JSON value, which is quick to pass to SQLite and has no length limit. */
 const each = (values: readonly unknown[]) => sql`json_each(${JSON.stringify(values)})`;
 
-export const isAmong = (column: SQLiteColumn, ids: readonly string[]) =>
+const isAmong = (column: SQLiteColumn, ids: readonly string[]) =>
   inArray(column, sql`(select value from ${each(ids)})`);
 
 export async function findRow<T extends Keyed>(db: Db, table: T, id: string) {

@@ -20,13 +20,11 @@ export function useClass(classId: string | undefined) {
   };
 }
 
-/** The class and subject of a slot, or null once either has been deleted. */
+/** A slot's class and title, or null once its class or subject has been deleted. */
 export function usePlace({ classId, subjectId }: Slot) {
   const { classRoom, subjects } = useClass(classId);
   const subject = subjects.find(({ id }) => id === subjectId);
-  return classRoom && subject
-    ? { classRoom, subject, title: `${classRoom.name} · ${subject.name}` }
-    : null;
+  return classRoom && subject ? { classRoom, title: `${classRoom.name} · ${subject.name}` } : null;
 }
 
 export type Place = NonNullable<ReturnType<typeof usePlace>>;

@@ -8,16 +8,15 @@ import { useRef } from "react";
  */
 export function useLeaveGuard(unsaved: boolean, message: string, onDiscard?: () => Promise<void>) {
   const navigation = useNavigation();
-  const { ask } = useOverlays();
+  const { confirmLoss } = useOverlays();
   const leaving = useRef(false);
 
   usePreventRemove(unsaved, async ({ data }) => {
     if (!leaving.current) {
-      const answer = await ask({
+      const answer = await confirmLoss({
         title: "Discard unsaved changes?",
         message,
-        answers: ["Discard"],
-        danger: "Discard",
+        verb: "Discard",
         cancel: "Keep editing",
       });
       if (!answer) return;

@@ -5,20 +5,20 @@ import { useOverlays } from "@desktally/ui/useOverlays";
 import { patchEntity, removeEntity } from "../db/edits";
 import { countRecords } from "../db/records";
 import { useAttempt } from "./useAttempt";
-import { useClasses } from "./useClasses";
+import { useClass, useClasses } from "./useClasses";
 import { useTeacher } from "./useTeacher";
 
 /** Archives, restores and deletes a class or a subject. `onGone` follows an archive or a delete. */
 export function useShelving(entry: ClassRoom | Subject, onGone?: (deleted: boolean) => void) {
   const { markbook, database } = useTeacher();
-  const { classes, subjects } = useClasses();
+  const { classes } = useClasses();
   const { ask, toast } = useOverlays();
   const attempt = useAttempt();
 
   const { id, name, archived } = entry;
   const kind = "classId" in entry ? "subject" : "class";
   const classId = "classId" in entry ? entry.classId : id;
-  const classSubjects = subjects.filter((subject) => subject.classId === classId);
+  const classSubjects = useClass(classId).subjects;
 
   async function archive() {
     await markbook.edit((db) => patchEntity(db, kind, id, { archived: true }));

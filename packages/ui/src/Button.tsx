@@ -1,7 +1,7 @@
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
-import { themed, usePalette } from "./theme";
+import { usePalette } from "./theme";
 import { radius, size, space } from "./tokens";
 import { Touch } from "./Touch";
 
@@ -27,7 +27,6 @@ export function Button({
   busy,
   grow,
 }: Props) {
-  const styles = useStyles();
   const palette = usePalette();
   const filled = look === "filled";
   const ink = filled ? "onPrimary" : tone;
@@ -56,7 +55,7 @@ export function Button({
   );
 }
 
-const useStyles = themed(() => ({
+const styles = StyleSheet.create({
   button: {
     flexDirection: "row",
     alignItems: "center",
@@ -72,4 +71,4 @@ const useStyles = themed(() => ({
   grow: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
-}));
+});

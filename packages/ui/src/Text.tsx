@@ -15,6 +15,8 @@ export function Text({ kind = "body", tone = "text", centred, heading, style, ..
     <NativeText
       role={heading && "heading"}
       aria-level={heading}
+      // A code is large already, and must stay on one line.
+      maxFontSizeMultiplier={kind === "code" ? 1.5 : undefined}
       {...rest}
       style={[styles[kind], centred && styles.centred, ink, style]}
     />

@@ -3,7 +3,7 @@ import type { Item } from "@desktally/core/sync/items";
 import { and, count, eq, inArray } from "drizzle-orm";
 import { TABLES } from "../contents";
 import type { Db } from "../database";
-import { findRows, isAmong } from "../rows";
+import { findRows } from "../rows";
 import { versions } from "../schema";
 import { getSetting, putSettings } from "../settings";
 
@@ -25,7 +25,7 @@ export async function countUnsynced(db: Db) {
 }
 
 export async function loadUnsynced(db: Db, ids: string[]) {
-  const rows = await db.select().from(versions).where(isAmong(versions.id, ids));
+  const rows = [...(await findRows(db, versions, ids)).values()];
   const items: Item[] = [];
   for (const kind of KINDS) {
     const waiting = rows.filter((row) => row.kind === kind && row.syncState !== "synced");

@@ -15,7 +15,7 @@ import { Comparison } from "./components/Comparison";
 
 export function Review({ navigation }: RouteProps<"Review">) {
   const { database, session } = useTeacher();
-  const { ask, toast } = useOverlays();
+  const { confirmLoss, toast } = useOverlays();
   const attempt = useAttempt();
   // Read once, so that the screen stays whole while it slides away after Confirm or Discard.
   const [{ slot, grant, submission }] = useState(() => session.store.getState().session!);
@@ -30,11 +30,10 @@ export function Review({ navigation }: RouteProps<"Review">) {
   async function discard() {
     const message = "No record is saved, and the helper cannot submit again.";
     if (
-      !(await ask({
+      !(await confirmLoss({
         title: "Discard this count?",
         message,
-        answers: ["Discard count"],
-        danger: "Discard count",
+        verb: "Discard count",
       }))
     )
       return;

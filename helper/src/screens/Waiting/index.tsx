@@ -24,11 +24,7 @@ export function Waiting({ check }: { check: string | null }) {
             : "Your teacher needs to have DeskTally open."
         }
       >
-        {check && (
-          <Text kind="code" maxFontSizeMultiplier={1.5}>
-            {check}
-          </Text>
-        )}
+        {check && <Text kind="code">{check}</Text>}
       </Empty>
       <LinkStatus />
     </Screen>

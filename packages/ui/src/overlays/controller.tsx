@@ -22,11 +22,12 @@ interface MenuEntry {
   run: () => unknown;
 }
 
+type LossQuestion = Omit<Question<string>, "answers" | "danger"> & { verb: string };
+
 const DISCARD_TYPING = {
   title: "Discard what you typed?",
   message: "It has not been saved.",
-  answers: ["Discard"],
-  danger: "Discard",
+  verb: "Discard",
   cancel: "Keep editing",
 };
 
@@ -53,7 +54,7 @@ export function createOverlays() {
       };
       let guarded = false;
       const dismiss = async () => {
-        if (!guarded || (await ask(DISCARD_TYPING))) close();
+        if (!guarded || (await confirmLoss(DISCARD_TYPING))) close();
       };
       const content = (
         <GuardContext value={(on) => (guarded = on)}>{render(close, dismiss)}</GuardContext>
@@ -80,10 +81,15 @@ export function createOverlays() {
   ): Promise<Answer | undefined> =>
     open<Answer>(question.title, (close) => <Dialog {...question} onAnswer={close} />);
 
+  /** Asks before something is destroyed, with `verb` on the one button that goes ahead. */
+  const confirmLoss = async ({ verb, ...question }: LossQuestion): Promise<boolean> =>
+    (await ask({ ...question, answers: [verb], danger: verb })) === verb;
+
   return {
     store,
     sheet,
     ask,
+    confirmLoss,
     /** Runs the chosen entry. Entries that are `false` are left out. */
     async menu(title: string, entries: (MenuEntry | false)[]) {
       const chosen = await sheet<MenuEntry>(

@@ -10,7 +10,7 @@ const ADOPT = "Use current roster";
 
 /** Says when the check's roster is not the class's current one, and offers to change it. */
 export function OlderRoster({ marking, roster }: { marking: Marking; roster: Roster }) {
-  const { ask } = useOverlays();
+  const { confirmLoss } = useOverlays();
   const own = useStore(marking.store, ({ seats }) => unmarked(seats));
   const changed = differingSeats(own, blankSeats(roster));
   if (changed.length === 0) return null;
@@ -24,7 +24,7 @@ export function OlderRoster({ marking, roster }: { marking: Marking; roster: Ros
     const message = `The class now has ${describeRoster(roster)}. This drops the marks for ${losses.join(" and ")}.`;
     if (
       losses.length === 0 ||
-      (await ask({ title: `${ADOPT}?`, message, answers: ["Drop marks"], danger: "Drop marks" }))
+      (await confirmLoss({ title: `${ADOPT}?`, message, verb: "Drop marks" }))
     ) {
       marking.replace(seats);
     }

@@ -17,9 +17,7 @@ export function InvitationCard(invitation: Invitation) {
       <View accessible role="img" aria-label="Pairing QR code" style={styles.paper}>
         <QRCode value={invitationText(invitation)} size={205} color={ink} backgroundColor={paper} />
       </View>
-      <Text kind="code" maxFontSizeMultiplier={1.5}>
-        {formatCode(invitation.code)}
-      </Text>
+      <Text kind="code">{formatCode(invitation.code)}</Text>
     </Card>
   );
 }

@@ -20,7 +20,7 @@ import { RequestCard } from "./RequestCard";
 export function LiveSession({ pairing, session }: { pairing: Pairing; session: HelperSession }) {
   const navigation = useNavigation();
   const { whileLive } = useTeacher().session;
-  const { ask } = useOverlays();
+  const { confirmLoss } = useOverlays();
   const attempt = useAttempt();
   const { connected, teacherKey, requests, counting } = useStore(pairing.store);
   const { className, subject, date } = session.grant;
@@ -28,11 +28,10 @@ export function LiveSession({ pairing, session }: { pairing: Pairing; session: H
 
   async function cancel() {
     const message = "The code stops working, and a count in progress is dropped.";
-    const answer = await ask({
+    const answer = await confirmLoss({
       title: "Cancel this session?",
       message,
-      answers: ["End session"],
-      danger: "End session",
+      verb: "End session",
       cancel: "Keep it open",
     });
     if (answer) await whileLive({ state: "cancelled" });

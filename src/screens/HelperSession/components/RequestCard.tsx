@@ -23,7 +23,7 @@ export function RequestCard({ request: { id, deviceName, check }, pairing, repla
         title={deviceName}
         detail={`Approve only if their screen shows this check.${replaces ? ` That ends the count on ${replaces}.` : ""}`}
       />
-      <Text kind="code" centred maxFontSizeMultiplier={1.5}>
+      <Text kind="code" centred>
         {check}
       </Text>
       <Inline style={styles.answers}>

@@ -13,7 +13,7 @@ import { useTeacher } from "../../../hooks/useTeacher";
 
 export function MoveForm({ record, onMoved }: { record: CheckRecord; onMoved: () => void }) {
   const { markbook } = useTeacher();
-  const { ask, toast } = useOverlays();
+  const { confirmLoss, toast } = useOverlays();
   const attempt = useAttempt();
   const { subjects } = useClass(record.classId);
   const [to, setTo] = useState(slotOf(record));
@@ -27,11 +27,10 @@ export function MoveForm({ record, onMoved }: { record: CheckRecord; onMoved: ()
     }
     const message = `${target} already has a record with ${describeScore(obstacle.seats)}. Moving this one there deletes it.`;
     if (
-      await ask({
+      await confirmLoss({
         title: "Replace the other record?",
         message,
-        answers: ["Replace"],
-        danger: "Replace",
+        verb: "Replace",
       })
     ) {
       await move(obstacle.seats);

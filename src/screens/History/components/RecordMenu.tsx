@@ -9,15 +9,12 @@ import { MoveForm } from "./MoveForm";
 
 export function RecordMenu({ record, name }: { record: CheckRecord; name: string }) {
   const { markbook } = useTeacher();
-  const { ask, menu, sheet, toast } = useOverlays();
+  const { confirmLoss, menu, sheet, toast } = useOverlays();
   const attempt = useAttempt();
 
   async function remove() {
     const message = `${name}, with ${describeScore(record.seats)}, will be deleted. This cannot be undone.`;
-    if (
-      !(await ask({ title: "Delete this record?", message, answers: ["Delete"], danger: "Delete" }))
-    )
-      return;
+    if (!(await confirmLoss({ title: "Delete this record?", message, verb: "Delete" }))) return;
     await markbook.edit((db) => removeEntity(db, "record", record.id));
     toast("Record deleted");
   }

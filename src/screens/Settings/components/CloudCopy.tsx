@@ -11,7 +11,7 @@ import { useSyncState } from "../../../hooks/useSyncState";
 import type { Sync } from "../../../state/sync";
 
 export function CloudCopy({ sync }: { sync: Sync }) {
-  const { ask, sheet, toast } = useOverlays();
+  const { confirmLoss, sheet, toast } = useOverlays();
   const attempt = useAttempt();
   const copy = useCopy();
   const askForKey = useRecoveryKeySheet();
@@ -37,12 +37,11 @@ export function CloudCopy({ sync }: { sync: Sync }) {
   }
 
   async function deleteCopy() {
-    const answer = await ask({
+    const answer = await confirmLoss({
       title: "Delete the cloud copy?",
       message:
         "Everything stays on this device. The server’s copy is erased, your recovery key stops working, and sync is off until you start it again.",
-      answers: ["Delete cloud copy"],
-      danger: "Delete cloud copy",
+      verb: "Delete cloud copy",
     });
     if (!answer) return;
     await sync.deleteCloudCopy();
