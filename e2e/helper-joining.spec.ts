@@ -67,7 +67,12 @@ test("of two helpers at once, approving one rejects the other; a third withdraws
   await blue.sees("rejected");
 });
 
-test("a helper joins by scanning the teacher's QR code", async ({ teacher, page, equip }, info) => {
+test("a helper joins by scanning the teacher's QR code", async ({
+  teacher,
+  page,
+  equip,
+  server,
+}, info) => {
   await teacher.startSession();
   const film = info.outputPath("qr.mjpeg");
   await page.screenshot({
@@ -84,7 +89,7 @@ test("a helper joins by scanning the teacher's QR code", async ({ teacher, page,
   try {
     const context = await browser.newContext({ permissions: ["camera"] });
     await equip(context);
-    const helper = await new Helper(await context.newPage()).open();
+    const helper = await new Helper(await context.newPage()).open(server);
     await helper.tap("Scan QR code");
     await teacher.tap("Approve");
     await helper.sees("7B · Math");

@@ -49,8 +49,8 @@ export const test = base.extend({
     await provide(new Teacher(page));
   },
 
-  newHelper: ({ newPhone }, provide) =>
-    provide(async (name) => new Helper(await newPhone()).open(name)),
+  newHelper: ({ newPhone, server }, provide) =>
+    provide(async (name) => new Helper(await newPhone()).open(server, name)),
 
   /** Opens a page in a browser that shares nothing with the others. */
   async newPhone({ equip, browser }, provide) {
