@@ -157,6 +157,25 @@ test("expiry while counting tells both sides, and drops the marks", async ({ tea
   expect(await helper.page.evaluate("localStorage.marks")).toBe("null");
 });
 
+test("marks kept by a killed helper app go when the session expires", async () => {
+  await helper.page.clock.install();
+  await helper.page.reload();
+  await helper.sees("Your marks are kept");
+  await helper.page.clock.fastForward("10:00");
+  await helper.sees("The session expired, and any marks were dropped");
+  expect(await helper.page.evaluate("localStorage.marks")).toBe("null");
+});
+
+test("marks kept from one session are not carried into the next", async ({ teacher }) => {
+  await helper.page.reload();
+  await helper.sees("Your marks are kept");
+  await teacher.tap("Cancel session", "End session", "Start");
+  await helper.join(await teacher.code());
+  await teacher.tap("Approve");
+  await helper.sees("0/28");
+  expect(await helper.page.evaluate("localStorage.marks")).toBe("null");
+});
+
 test("cancelling tells the helper", async ({ teacher }) => {
   await teacher.tap("Cancel session", "End session");
   await helper.sees("The teacher cancelled the session");
@@ -204,7 +223,6 @@ test("Review outlasts expiry and a restart, and keeps the granted roster", async
 
 test("a submission leaves an open check alone, and Review then shows the differences", async ({
   teacher,
-  page,
 }) => {
   await teacher.tap("Back", "Check", "Mark all submitted", /^Seat 9,/);
   await helper.submit();
@@ -231,15 +249,22 @@ test("a submission leaves an open check alone, and Review then shows the differe
     ...record,
     updatedAt: new Date(Date.parse(record.updatedAt) + 1).toISOString(),
   });
-  await Promise.all([
-    page.waitForResponse(/pull/),
-    page.evaluate(() => dispatchEvent(new Event("online"))),
-  ]);
-  await teacher.settle();
+  await teacher.comeBack();
   await teacher.tap("Confirm", "Close");
   await teacher.sees("3 differences from the saved record");
   await teacher.tap("Confirm");
   await expect.poll(syncedRecords).toMatchObject([{ source: "helper" }]);
+});
+
+test("unsaved marks older than a confirmed count let the teacher choose", async ({ teacher }) => {
+  await teacher.tap("Back", "Check", /^Seat 1,/);
+  await helper.submit();
+  await teacher.sees("ready to review");
+  await teacher.relaunch();
+  await teacher.tap(/^Review helper result/, "Confirm", /^Unfinished check/);
+  await teacher.sees("The saved record has 27/28 (96%) and your marks have 1/28 (4%)");
+  await teacher.tap("Keep my marks", "Save", "Overwrite");
+  await teacher.sees("Math 1/28");
 });
 
 test("Review says so when its subject has been deleted", async ({ teacher }) => {

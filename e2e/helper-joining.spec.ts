@@ -165,3 +165,46 @@ test("a double tap on Join does not land on Cancel", async ({ teacher, newHelper
   await teacher.tap("Approve");
   await helper.sees("7B · Math");
 });
+
+test("a second Start, while the first still waits for the relay, opens no second session", async ({
+  teacher,
+  server,
+  newHelper,
+  page,
+}) => {
+  await teacher.token();
+  const held = [];
+  await page.route("**/accounts", (route) => void held.push(route));
+  await teacher.openClass("7B", "Helper session", "Start", "Back", "Helper session", "Start");
+  await expect(teacher.button("Start")).toBeDisabled();
+  await held[0].continue();
+  const helper = await newHelper();
+  const code = await teacher.code();
+  await helper.join(code);
+  await teacher.tap("Approve");
+  await helper.sees("7B · Math");
+  expect(held).toHaveLength(1);
+  expect(await server.store.newestRoom()).toMatchObject({ code: code.replace(" ", "") });
+});
+
+test("both screens stay awake during a session, and no longer", async ({ teacher, newHelper }) => {
+  const helper = await newHelper();
+  const inBoth = (script) =>
+    Promise.all([teacher, helper].map(({ page }) => page.evaluate(script)));
+  await inBoth(() => {
+    const request = navigator.wakeLock.request.bind(navigator.wakeLock);
+    window.wakeLocks = [];
+    navigator.wakeLock.request = async (type) => {
+      window.wakeLocks.push(await request(type));
+      return window.wakeLocks.at(-1);
+    };
+  });
+  const awake = () => inBoth(() => window.wakeLocks.some(({ released }) => !released));
+
+  await helper.join(await teacher.startSession());
+  await teacher.tap("Approve");
+  await helper.sees("7B · Math");
+  await expect.poll(awake).toEqual([true, true]);
+  await teacher.tap("Cancel session", "End session");
+  await expect.poll(awake).toEqual([false, false]);
+});

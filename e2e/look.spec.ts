@@ -114,7 +114,7 @@ inEveryLook((inspect) => {
       const classRoom = (await account.pullAll()).find(({ kind }) => kind === "class");
       await teacher.openClass();
       await account.push(tombstoneOf(classRoom));
-      await teacher.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+      await teacher.comeBack();
       await visit("sync-deleted", [], "This class has been deleted");
       await visit("session-deleted", ["Back", /^Review helper result/], "Math has been deleted");
     });

@@ -113,6 +113,17 @@ test("deleting the cloud copy keeps the phone's data, and sync stays off until s
   expect(await (await openAccount(server.url, await teacher.token())).pullAll()).toHaveLength(3);
 });
 
+test("the recovery key is copied whole", async ({ teacher, context, page }) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await teacher.open();
+  const token = await teacher.token();
+  await teacher.tap("Settings", /^Show recovery key/, "Copy");
+  await teacher.sees("Copied");
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    token.match(/.{1,4}/g).join("-"),
+  );
+});
+
 test.describe("a second phone", () => {
   let second, token;
   test.beforeEach(async ({ teacher, newPhone }) => {
@@ -172,7 +183,6 @@ test.describe("a second phone", () => {
 
   test("changing the count is not undone by an editor that was open elsewhere", async ({
     teacher,
-    page,
   }) => {
     await second.enterKey(token);
     await teacher.openClass("7-1", "Edit class");
@@ -180,11 +190,7 @@ test.describe("a second phone", () => {
     await second.sees("31 students");
     await second.relaunch();
     await second.token();
-    await Promise.all([
-      page.waitForResponse(/pull/),
-      page.evaluate(() => dispatchEvent(new Event("online"))),
-    ]);
-    await teacher.settle();
+    await teacher.comeBack();
     await teacher.radio("red").click();
     await teacher.tap("Save");
     await teacher.sees("31 students");

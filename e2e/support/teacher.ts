@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { readFile } from "node:fs/promises";
+import { countUnanswered } from "./activity";
 import { Screens } from "./screens";
 
 /** A Tuesday morning in Taipei. */
@@ -8,6 +9,7 @@ export const MORNING = "2025-03-04T08:00:00+08:00";
 export class Teacher extends Screens {
   async open({ at = MORNING, sample } = {}) {
     await this.page.clock.install({ time: at });
+    await this.page.addInitScript(countUnanswered);
     await this.page.goto(sample ? `/?sample=${sample}` : "/");
     await this.isHome();
   }
@@ -20,8 +22,14 @@ export class Teacher extends Screens {
     await this.isHome();
   }
 
-  /** Lets the writes already begun reach the disk, as the moment before a real kill would. */
-  settle = () => this.page.waitForTimeout(700);
+  /** Waits for the writes and the sync already begun. Each of their steps starts as the last one ends. */
+  settle = () => expect.poll(() => this.page.evaluate("unanswered")).toBe(0);
+
+  /** Brings the app to the front, and waits for the sync that this starts. */
+  async comeBack() {
+    await this.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+    await this.settle();
+  }
 
   fault = (name) => this.page.evaluate((value) => localStorage.setItem("fault", value), name);
 

@@ -1,0 +1,24 @@
+/** Runs in the page, and counts in `unanswered` its calls to SQLite's worker and to the server. */
+export function countUnanswered() {
+  window.unanswered = 0;
+  const answered = () => window.unanswered--;
+
+  window.Worker = class extends Worker {
+    constructor(...args) {
+      super(...args);
+      this.addEventListener("message", answered);
+    }
+    postMessage(...args) {
+      window.unanswered++;
+      super.postMessage(...args);
+    }
+  };
+
+  window.XMLHttpRequest = class extends XMLHttpRequest {
+    send(body) {
+      window.unanswered++;
+      this.addEventListener("loadend", answered);
+      super.send(body);
+    }
+  };
+}
