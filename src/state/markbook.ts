@@ -15,11 +15,7 @@ export async function createMarkbook(database: Database) {
       result: await work(db),
       lists: await listClassesAndSubjects(db),
     }));
-    store.setState((state) => ({
-      ...lists,
-
-      edits: state.edits + edits,
-    }));
+    store.setState((state) => ({ ...lists, edits: state.edits + edits }));
     return result;
   }
 

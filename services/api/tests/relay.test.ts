@@ -136,6 +136,22 @@ onBothStores((postgres) => {
     expect((await teacher.next()).data).toHaveLength(5464);
   });
 
+  test("bursts in many sessions arrive whole and in order, beside a frame that is refused", async () => {
+    const sessions = [];
+    for (let index = 0; index < 20; index++) {
+      const code = String(200_000 + index);
+      const { token } = await openAccount(server.url);
+      const sent = [1, 2, 2, 3].map((step) => btoa(`${code} ${step}`));
+      sessions.push({ sent, to: await host({ token, code }), from: await enter({ code }) });
+    }
+    teacher.send({ type: "data", peer: "\u0000七", data: "aGk=" });
+    for (const { sent, from } of sessions)
+      for (const data of sent) from.send({ type: "data", data });
+    for (const { sent, to } of sessions)
+      for (const data of sent) expect(await to.next()).toMatchObject({ data });
+    expect(await teacher.next()).toEqual(bye("malformed"));
+  });
+
   if (postgres) {
     test("teacher and helper meet across two processes, also after one loses its database", async () => {
       const route = await breakableRoute(server.databaseUrl);

@@ -19,7 +19,7 @@ const CLIENT_FRAMES = {
   enter: object({ deviceId: short.required(), code, sessionId: idRule.optional() }),
   resume: object({ sessionId: idRule, resumeToken: short.required() }),
   data: object({
-    peer: short,
+    peer: short.matches(/^[\w-]*$/),
     data: string()
       .required()
       .max(MAX_DATA_LENGTH)

@@ -1,14 +1,25 @@
-import type { PoolClient } from "pg";
+import { setImmediate } from "node:timers/promises";
+import type { Pool, PoolClient } from "pg";
 import type { Bus } from "../store";
 import type { Connection } from "./connection";
 
 const RELISTEN_MS = 1000;
 
+/** PostgreSQL commits notifications one transaction at a time, so frames that arrive together share one. */
+function createNotifier(pool: Pool): Bus["publish"] {
+  const waiting: string[] = [];
+  let sent: Promise<unknown>;
+  const send = () =>
+    pool.query("select pg_notify('relay', unnest($1::text[]))", [waiting.splice(0)]);
+  return async (delivery) => {
+    if (waiting.push(JSON.stringify(delivery)) === 1) sent = setImmediate().then(send);
+    await sent;
+  };
+}
+
 /** Frames cross between server processes as notifications, which PostgreSQL does not store. */
 export const postgresBus = ({ pool }: Connection): Bus => ({
-  async publish(delivery) {
-    await pool.query("select pg_notify('relay', $1)", [JSON.stringify(delivery)]);
-  },
+  publish: createNotifier(pool),
 
   async subscribe(deliver) {
     let listener: PoolClient | null = null;
