@@ -74,22 +74,15 @@ test("a share sheet that fails or never answers leaves Export usable", async ({ 
   expect((await teacher.exportCsv()).rows).toHaveLength(3);
 });
 
-test("Export is busy until its file is made", async ({ teacher, page }) => {
+test("Export is busy until its file is made", async ({ teacher }) => {
   await teacher.tap("Export");
   await teacher.sees("The file will hold 2 records");
-  await teacher.settle();
-  // Holds back the next call to SQLite's worker.
-  await page.evaluate(() => {
-    const { postMessage } = Worker.prototype;
-    Worker.prototype.postMessage = function (message) {
-      Worker.prototype.postMessage = postMessage;
-      window.release = () => this.postMessage(message);
-    };
+  let exported;
+  await teacher.whileStorageIsBusy(async () => {
+    exported = teacher.exportCsv();
+    await expect(teacher.button("Export CSV")).toHaveAttribute("aria-busy", "true");
+    await expect(teacher.button("Export CSV")).toBeDisabled();
   });
-  const exported = teacher.exportCsv();
-  await expect(teacher.button("Export CSV")).toHaveAttribute("aria-busy", "true");
-  await expect(teacher.button("Export CSV")).toBeDisabled();
-  await page.evaluate("release()");
   expect((await exported).rows).toHaveLength(3);
   await expect(teacher.button("Export CSV")).toBeEnabled();
 });

@@ -181,6 +181,30 @@ test.describe("a second phone", () => {
     await expect(teacher.text("two devices")).toBeHidden();
   });
 
+  test("leaves notices that can be dismissed one straight after another", async ({
+    teacher,
+    context,
+    page,
+  }) => {
+    await second.enterKey(token);
+    await context.setOffline(true);
+    for (const [seat, phone] of [
+      [1, teacher],
+      [2, second],
+    ]) {
+      await phone.saveCheck([seat], { name: "7-1 Math", overwrite: true });
+      await phone.saveCheck([seat], { name: "7-1 國語" });
+    }
+    await second.settle();
+    await context.setOffline(false);
+    const dismissals = page.getByRole("button", { name: "Dismiss" });
+    await expect(dismissals).toHaveCount(2);
+    await teacher.whileStorageIsBusy(async () => {
+      for (const dismissal of await dismissals.all()) await dismissal.click();
+    });
+    await expect(dismissals).toHaveCount(0);
+  });
+
   test("changing the count is not undone by an editor that was open elsewhere", async ({
     teacher,
   }) => {

@@ -2,7 +2,7 @@ import { shiftDay } from "@desktally/core/days";
 import { makeRecord } from "@desktally/core/entities";
 import { blankSeats } from "@desktally/core/seats";
 import { tally } from "@desktally/core/tally";
-import { arrange, listClassesAndSubjects } from "../src/db/classes";
+import { listClassesAndSubjects, moveEntry } from "../src/db/classes";
 import { openDatabase } from "../src/db/database";
 import { listDrafts, putDraft } from "../src/db/drafts";
 import { patchEntity, removeEntity } from "../src/db/edits";
@@ -33,22 +33,17 @@ test("no roster edit, rename, reorder or archive changes an earlier record", asy
       subject,
       subjectPatch: fc.record({ name: fc.constantFrom("X", "Y"), archived: fc.boolean() }),
     }),
-    fc.record({ order: fc.shuffledSubarray([0, 1, 2], { minLength: 3 }) }),
+    fc.record({ subject, move: fc.constantFrom(-1, 1) }),
   );
   const year = fc.asyncProperty(fc.array(step, { minLength: 20, maxLength: 40 }), async (steps) =>
     (await open()).write(async (db) => {
       const { classId, date: start } = await seedClass(db, "7B", ["A", "B", "C"]);
       const ids = (await listClassesAndSubjects(db)).subjects.map(({ id }) => id);
       const saved = [];
-      for (const [index, { subject, marks, classPatch, subjectPatch, order }] of steps.entries()) {
+      for (const [index, { subject, marks, classPatch, subjectPatch, move }] of steps.entries()) {
         if (classPatch) await patchEntity(db, "class", classId, classPatch);
         if (subjectPatch) await patchEntity(db, "subject", ids[subject], subjectPatch);
-        if (order)
-          await arrange(
-            db,
-            "subject",
-            order.map((position) => ids[position]),
-          );
+        if (move) await moveEntry(db, ids[subject], move);
         if (marks) {
           const [roster] = (await listClassesAndSubjects(db)).classes;
           const slot = { classId, subjectId: ids[subject], date: shiftDay(start, index) };

@@ -1,6 +1,6 @@
 import { digestOf } from "@desktally/core/digest";
 import { AxiosError } from "axios";
-import { arrange } from "../src/db/classes";
+import { moveEntry } from "../src/db/classes";
 import { listDrafts, putDraft } from "../src/db/drafts";
 import { patchEntity, removeEntity } from "../src/db/edits";
 import { listRecords } from "../src/db/records";
@@ -89,7 +89,7 @@ test("a later reorder on one phone does not undo a roster edit on another", asyn
   await later(5000, () =>
     a.write((db) => patchEntity(db, "class", slot.classId, { studentCount: 6 })),
   );
-  await later(10_000, () => b.write((db) => arrange(db, "class", [other.classId, slot.classId])));
+  await later(10_000, () => b.write((db) => moveEntry(db, other.classId, -1)));
   for (const phone of [a, b]) await phone.run();
   expect((await b.holdings()).classes).toContainEqual(
     expect.objectContaining({ name: "7B", studentCount: 6 }),

@@ -22,3 +22,12 @@ export function countUnanswered() {
     }
   };
 }
+
+/** Runs in the page, and holds back its next call to SQLite's worker until `release()`. */
+export function holdStorage() {
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = function (message) {
+    Worker.prototype.postMessage = postMessage;
+    window.release = () => this.postMessage(message);
+  };
+}

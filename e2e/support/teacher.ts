@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import { readFile } from "node:fs/promises";
-import { countUnanswered } from "./activity";
+import { countUnanswered, holdStorage } from "./activity";
 import { Screens } from "./screens";
 
 /** A Tuesday morning in Taipei. */
@@ -28,6 +28,15 @@ export class Teacher extends Screens {
   /** Brings the app to the front, and waits for the sync that this starts. */
   async comeBack() {
     await this.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+    await this.settle();
+  }
+
+  /** Takes `steps` while the database is slow to answer, as it is during a long restore. */
+  async whileStorageIsBusy(steps) {
+    await this.settle();
+    await this.page.evaluate(holdStorage);
+    await steps();
+    await this.page.evaluate("release()");
     await this.settle();
   }
 

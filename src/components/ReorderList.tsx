@@ -1,7 +1,7 @@
 import { isActive } from "@desktally/core/entities";
 import { IconButton } from "@desktally/ui/IconButton";
 import { Row } from "@desktally/ui/Row";
-import { arrange } from "../db/classes";
+import { moveEntry } from "../db/classes";
 import { useAttempt } from "../hooks/useAttempt";
 import { useClass, useClasses } from "../hooks/useClasses";
 import { useTeacher } from "../hooks/useTeacher";
@@ -14,10 +14,10 @@ export function ReorderList({ classId }: { classId?: string }) {
   const { subjects } = useClass(classId);
   const entries = (classId ? subjects : classes).filter(isActive);
 
-  function move(from: number, to: number) {
-    const ids = entries.map(({ id }) => id);
-    ids.splice(to, 0, ...ids.splice(from, 1));
-    void attempt(() => markbook.edit((db) => arrange(db, classId ? "subject" : "class", ids)));
+  function move(id: string, step: 1 | -1) {
+    const write = () => markbook.edit((db) => moveEntry(db, id, step));
+    // Two taps mean two places, so no move repeats another.
+    void attempt(write, "Could not save", Symbol());
   }
 
   return entries.map(({ id, name }, index) => (
@@ -25,15 +25,15 @@ export function ReorderList({ classId }: { classId?: string }) {
       key={id}
       title={name}
       after={(["up", "down"] as const).map((way) => {
-        const to = index + (way === "up" ? -1 : 1);
+        const step = way === "up" ? -1 : 1;
         return (
           <IconButton
             key={way}
             icon={`arrow-${way}`}
             tone="primary"
             label={`Move ${name} ${way}`}
-            disabled={!entries[to]}
-            onPress={() => move(index, to)}
+            disabled={!entries[index + step]}
+            onPress={() => move(id, step)}
           />
         );
       })}

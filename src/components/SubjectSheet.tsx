@@ -1,6 +1,6 @@
 import { isActive, type Subject } from "@desktally/core/entities";
 import { subjectForm } from "@desktally/core/forms";
-import { tidyName } from "@desktally/core/names";
+import { nameKey, tidyName } from "@desktally/core/names";
 import { Button } from "@desktally/ui/Button";
 import { Inline } from "@desktally/ui/Layout";
 import { Text } from "@desktally/ui/Text";
@@ -38,20 +38,23 @@ function SubjectForm({ classId, renaming, onClose }: Props) {
     .map(({ name }) => name);
   const closeAfter = useRef(false);
 
-  const store = (name: string) =>
-    markbook.edit((db) =>
-      renaming ? patchEntity(db, "subject", renaming.id, { name }) : addSubject(db, classId, name),
-    );
+  function store(name: string, onStored?: () => void) {
+    async function write() {
+      await markbook.edit((db) =>
+        renaming
+          ? patchEntity(db, "subject", renaming.id, { name })
+          : addSubject(db, classId, name),
+      );
+      onStored?.();
+    }
+    return attempt(write, "Could not save", nameKey(name));
+  }
 
   const form = useFormik({
     initialValues: { name: renaming?.name ?? "" },
     validationSchema: subjectForm(renaming?.archived ? [] : others),
     onSubmit: ({ name }, { resetForm }) =>
-      attempt(async () => {
-        await store(tidyName(name));
-        if (closeAfter.current) onClose();
-        else resetForm();
-      }),
+      store(tidyName(name), () => (closeAfter.current ? onClose() : resetForm())),
   });
   useDismissGuard(form.dirty);
 
@@ -87,10 +90,7 @@ function SubjectForm({ classId, renaming, onClose }: Props) {
               In this class: {others.join(", ")}
             </Text>
           )}
-          <SubjectSuggestions
-            taken={subjects.map(({ name }) => name)}
-            onPick={(name) => attempt(() => store(name))}
-          />
+          <SubjectSuggestions taken={subjects.map(({ name }) => name)} onPick={store} />
         </>
       )}
     </>

@@ -1,4 +1,4 @@
-import { newId, type ClassRoom, type ListedKind } from "@desktally/core/entities";
+import { isActive, newId, type ClassRoom, type ListedKind } from "@desktally/core/entities";
 import { max } from "drizzle-orm";
 import { TABLES } from "./contents";
 import type { Db } from "./database";
@@ -29,7 +29,17 @@ export async function addClass(db: Db, fields: ClassFields, subjectNames: readon
   for (const name of subjectNames) await addSubject(db, entry.id, name);
 }
 
-export async function arrange(db: Db, kind: ListedKind, ids: readonly string[]) {
-  for (const [order, id] of ids.entries())
-    await patchEntity(db, kind, id, { order }, { minor: true });
+/** Moves a class one place among the active classes, or a subject among those of its class. */
+export async function moveEntry(db: Db, id: string, step: 1 | -1) {
+  const lists = await listClassesAndSubjects(db);
+  const classId = lists.subjects.find((subject) => subject.id === id)?.classId;
+  const list = classId
+    ? lists.subjects.filter((subject) => subject.classId === classId)
+    : lists.classes;
+  const ids = list.filter(isActive).map((entry) => entry.id);
+  const from = ids.indexOf(id);
+  if (from < 0 || !ids[from + step]) return;
+  ids.splice(from + step, 0, ...ids.splice(from, 1));
+  for (const [order, entryId] of ids.entries())
+    await patchEntity(db, classId ? "subject" : "class", entryId, { order }, { minor: true });
 }

@@ -1,15 +1,22 @@
 import { useOverlays } from "@desktally/ui/useOverlays";
-import { useRef } from "react";
+import { useState } from "react";
 import { explain } from "../api/client";
 
-/** Runs one action at a time, so that a double tap acts once, and tells the teacher if it fails. */
+/**
+ * Runs an action, and tells the teacher if it fails. So that a double tap acts once, an action is
+ * skipped while another with the same `key` runs.
+ */
 export function useAttempt() {
   const { ask } = useOverlays();
-  const running = useRef(false);
+  const [running] = useState(() => new Set());
 
-  return async function attempt(action: () => Promise<unknown>, failure = "Could not save") {
-    if (running.current) return;
-    running.current = true;
+  return async function attempt(
+    action: () => Promise<unknown>,
+    failure = "Could not save",
+    key: unknown = failure,
+  ) {
+    if (running.has(key)) return;
+    running.add(key);
     try {
       await action();
     } catch (error) {
@@ -18,7 +25,7 @@ export function useAttempt() {
         message: `Nothing has been lost, and you can try again.\n\n${explain(error)}`,
       });
     } finally {
-      running.current = false;
+      running.delete(key);
     }
   };
 }

@@ -24,7 +24,8 @@ export function useCheck(check: OpenCheck, title: string) {
     const answer = await ask(changedQuestion(check.record, check.initial));
     if (!answer) return;
     check.acknowledge();
-    if (answer === "Keep my marks") await attempt(() => check.keep(check.initial));
+    if (answer === "Keep my marks")
+      await attempt(() => check.keep(check.initial), "Could not keep the marks");
     else marking.replace(check.untouched);
   });
   useEffect(() => void settleDraft(), []);

@@ -18,7 +18,8 @@ const LONG_RESTORE = 100;
 function useQuietWrite() {
   const { markbook } = useTeacher();
   const attempt = useAttempt();
-  return (work: Work<void>) => attempt(() => markbook.absorb(work));
+  return (work: Work<void>, notice?: number) =>
+    attempt(() => markbook.absorb(work), "Could not save", notice);
 }
 
 /** A restore's progress, and the notices that sync has left. */
@@ -39,7 +40,7 @@ export function SyncNews() {
         <Banner
           key={id}
           text={text}
-          actions={[{ label: "Dismiss", onPress: () => write((db) => dismissNotices(db, id)) }]}
+          actions={[{ label: "Dismiss", onPress: () => write((db) => dismissNotices(db, id), id) }]}
         />
       ))}
       {notices.length > NOTICES_SHOWN && (

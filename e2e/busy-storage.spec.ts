@@ -1,0 +1,40 @@
+import { expect, test } from "./support/test";
+
+// A tap made while an earlier one is still being stored counts, unless it is a double tap.
+
+test.beforeEach(async ({ teacher }) => {
+  await teacher.open();
+  await teacher.addClass({ subjects: ["Math", "Art", "Music"] });
+});
+
+test("each suggestion that is tapped is added, once", async ({ teacher, page }) => {
+  await teacher.addClass({ name: "8A", subjects: [] });
+  await teacher.openClass("8A", "Add subject");
+  await teacher.field("Subject name").fill("ART");
+  await teacher.whileStorageIsBusy(() => teacher.tap("Add Art", "Add Art", "Add", "Add Math"));
+  await teacher.field("Subject name").clear();
+  await teacher.tap("Done");
+  await expect(page.getByRole("radio")).toHaveText([/Art/, /Math/]);
+});
+
+test("every move counts, and one past the end does nothing", async ({ teacher, page }) => {
+  await teacher.openClass("7B", "Actions for Math", "Reorder");
+  await teacher.whileStorageIsBusy(() =>
+    teacher.tap("Move Music up", "Move Music up", "Move Music up", "Move Math down"),
+  );
+  await teacher.tap("Close");
+  await expect(page.getByRole("radio")).toHaveText([/Music/, /Art/, /Math/]);
+});
+
+test("Save counts straight after Keep my marks", async ({ teacher }) => {
+  await teacher.saveCheck();
+  await teacher.openCheck();
+  await teacher.tapSeats(1);
+  await teacher.settle();
+  await teacher.relaunch();
+  await teacher.openClass("7B", "History", "Actions for Math, 4 March 2025", /^Move/);
+  await teacher.tap("Previous day", "Move", "Back", "Back", /^Unfinished check/);
+  await teacher.sees("It has been moved or deleted");
+  await teacher.whileStorageIsBusy(() => teacher.tap("Keep my marks", "Save"));
+  await teacher.sees("Math 27/28");
+});
