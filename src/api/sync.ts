@@ -13,6 +13,8 @@ export interface Progress {
   received: number;
 }
 
+const offsetFrom = (serverTime: string) => Date.parse(serverTime) - Date.now();
+
 /** Sends what waits, then fetches what is new. Resolves to the server's reason if it rejected anything. */
 export async function runSync(
   { client, read, write }: SyncParts,
@@ -25,7 +27,7 @@ export async function runSync(
   async function send(ids: string[]) {
     const items = await read((db) => loadUnsynced(db, ids));
     const result = await client.push(token, items.map(toWire));
-    const clockOffset = Date.parse(result.serverTime) - Date.now();
+    const clockOffset = offsetFrom(result.serverTime);
     await write((db) => storePushResult(db, items, result, clockOffset));
     return result.rejected;
   }
@@ -42,7 +44,7 @@ export async function runSync(
 
   for (let more = true; more;) {
     const page = await client.pull(token, await read((db) => getSetting(db, "cursor")));
-    const clockOffset = Date.parse(page.serverTime) - Date.now();
+    const clockOffset = offsetFrom(page.serverTime);
     await write((db) => storePulledPage(db, page, clockOffset));
     progress.received += page.records.length;
     report({ ...progress });

@@ -12,6 +12,7 @@ import { patchEntity } from "../db/edits";
 import { useAttempt } from "../hooks/useAttempt";
 import { useClass } from "../hooks/useClasses";
 import { useTeacher } from "../hooks/useTeacher";
+import { shownError } from "./shownError";
 import { SubjectField, SubjectSuggestions } from "./SubjectEntry";
 
 /** Returns the way to open the sheet that renames a subject, or without one adds subjects. */
@@ -68,7 +69,7 @@ function SubjectForm({ classId, renaming, onClose }: Props) {
       <SubjectField
         autoFocus
         value={form.values.name}
-        error={form.submitCount > 0 || form.values.name ? form.errors.name : undefined}
+        error={shownError(form, "name")}
         onChangeText={form.handleChange("name")}
         onSubmitEditing={() => submit(!!renaming)}
       />

@@ -1,4 +1,5 @@
 import type { Slot } from "@desktally/core/entities";
+import { dotted } from "@desktally/core/phrases";
 import { useStore } from "zustand";
 import { useTeacher } from "./useTeacher";
 
@@ -24,7 +25,7 @@ export function useClass(classId: string | undefined) {
 export function usePlace({ classId, subjectId }: Slot) {
   const { classRoom, subjects } = useClass(classId);
   const subject = subjects.find(({ id }) => id === subjectId);
-  return classRoom && subject ? { classRoom, title: `${classRoom.name} · ${subject.name}` } : null;
+  return classRoom && subject ? { classRoom, title: dotted(classRoom.name, subject.name) } : null;
 }
 
 export type Place = NonNullable<ReturnType<typeof usePlace>>;

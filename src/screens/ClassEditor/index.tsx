@@ -7,13 +7,14 @@ import { Screen } from "@desktally/ui/Screen";
 import { useRef } from "react";
 import type { ScrollView } from "react-native";
 import { Deleted } from "../../components/Deleted";
+import { shownError } from "../../components/shownError";
 import type { RouteProps } from "../../types/routes";
 import { ClassMenu } from "./components/ClassMenu";
 import { ColourChoice } from "./components/ColourChoice";
 import { NewSubjects } from "./components/NewSubjects";
 import { SeatCount } from "./components/SeatCount";
 import { Vacancies } from "./components/Vacancies";
-import { shownError, useClassForm } from "./functions/useClassForm";
+import { useClassForm } from "./functions/useClassForm";
 
 export function ClassEditor({ navigation, route: { params } }: RouteProps<"ClassEditor">) {
   const { form, editing, leave } = useClassForm(params);

@@ -1,3 +1,4 @@
+import { dotted } from "@desktally/core/phrases";
 import { Button } from "@desktally/ui/Button";
 import { Empty } from "@desktally/ui/Empty";
 import { Header } from "@desktally/ui/Header";
@@ -72,7 +73,7 @@ export function Review({ navigation }: RouteProps<"Review">) {
       ) : (
         <Empty
           icon="trash-outline"
-          title={`${grant.className} · ${grant.subject} has been deleted`}
+          title={`${dotted(grant.className, grant.subject)} has been deleted`}
           line="The helper’s count has no class and subject to be saved under."
         />
       )}

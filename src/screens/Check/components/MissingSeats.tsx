@@ -1,4 +1,5 @@
 import { formatDay, type Day } from "@desktally/core/days";
+import { dotted } from "@desktally/core/phrases";
 import { seatsIn } from "@desktally/core/seats";
 import { Card } from "@desktally/ui/Card";
 import { IconButton } from "@desktally/ui/IconButton";
@@ -45,7 +46,7 @@ export function MissingSeats({ marking, title, date }: Props) {
         icon="copy-outline"
         tone="primary"
         label="Copy the list"
-        onPress={() => copy(`${title} · ${formatDay(date)}\nNot submitted: ${missing()}`)}
+        onPress={() => copy(`${dotted(title, formatDay(date))}\nNot submitted: ${missing()}`)}
       />
     </Card>
   );

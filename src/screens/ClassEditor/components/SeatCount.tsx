@@ -7,7 +7,8 @@ import { IconButton } from "@desktally/ui/IconButton";
 import { Labelled } from "@desktally/ui/Labelled";
 import { Inline } from "@desktally/ui/Layout";
 import { StyleSheet, View } from "react-native";
-import { shownError, type ClassForm } from "../functions/useClassForm";
+import { shownError } from "../../../components/shownError";
+import type { ClassForm } from "../functions/useClassForm";
 
 const ROW_OPTIONS = [null, ...ROW_WIDTHS].map((value) => ({
   value,

@@ -29,10 +29,6 @@ interface Values extends Omit<ClassFields, "studentCount"> {
 
 export type ClassForm = ReturnType<typeof useFormik<Values>>;
 
-/** A field that is still empty complains only after Save. */
-export const shownError = (form: ClassForm, field: "name" | "studentCount") =>
-  form.submitCount > 0 || form.values[field] ? form.errors[field] : undefined;
-
 const fieldsOf = ({
   name,
   studentCount,
