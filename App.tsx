@@ -5,37 +5,37 @@ import { Header } from "@desktally/ui/Header";
 import { OverlayHost } from "@desktally/ui/OverlayHost";
 import { Screen } from "@desktally/ui/Screen";
 import { Shell } from "@desktally/ui/Shell";
-import { useLoad } from "@desktally/ui/useLoad";
-import { useCallback, useEffect } from "react";
-import { TeacherContext } from "./src/hooks/useTeacher";
+import { QueryClientProvider, useQuery } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { ServicesContext } from "./src/hooks/useServices";
 import { Navigator } from "./src/navigation/Navigator";
-import { openTeacher } from "./src/state/teacher";
+import { createQueryClient } from "./src/state/queryClient";
+import { openServices } from "./src/state/services";
 import type { Device } from "./src/types/device";
 
 export function App({ device }: { device: Device }) {
-  const {
-    data: teacher,
-    failed,
-    error,
-    retry,
-  } = useLoad(useCallback(() => openTeacher(device), [device]));
-  useEffect(() => teacher?.start(), [teacher]);
+  const [queries] = useState(createQueryClient);
+  const opening = { queryKey: ["services"], queryFn: () => openServices(device, queries) };
+  const { data: services, isError, error, refetch } = useQuery(opening, queries);
+  useEffect(() => services?.start(), [services]);
 
   return (
     <Shell>
-      {teacher ? (
-        <TeacherContext value={teacher}>
-          <OverlayHost>
-            <Navigator />
-          </OverlayHost>
-        </TeacherContext>
+      {services ? (
+        <ServicesContext value={services}>
+          <QueryClientProvider client={queries}>
+            <OverlayHost>
+              <Navigator />
+            </OverlayHost>
+          </QueryClientProvider>
+        </ServicesContext>
       ) : (
-        <Screen header={failed && <Header brand title="DeskTally" />}>
-          {failed ? (
+        <Screen header={isError && <Header brand title="DeskTally" />}>
+          {isError ? (
             <Failure
               title="Could not open your records"
               line={`Nothing has been deleted.\n\n${causeOf(error)}`}
-              onRetry={retry}
+              onRetry={refetch}
             />
           ) : (
             <Loading />

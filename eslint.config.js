@@ -17,6 +17,12 @@ function appZones(root) {
       from: [`${root}/App.tsx`, src("device"), ...LAYERS.slice(0, depth).map(src)],
     })),
     { target: `${root}/App.tsx`, from: src("device") },
+    {
+      target: ["navigation", "screens", "components"].map(src),
+      from: ["db", "api"].map(src),
+      message: "Call an action in state/, or a query in hooks/.",
+    },
+    { target: ["wording", "types"].map(src), from: LAYERS.map(src) },
     ...screens.map((screen) => ({
       target: src(`screens/${screen}`),
       from: src("screens"),

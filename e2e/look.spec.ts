@@ -1,4 +1,4 @@
-import { openAccount, tombstoneOf } from "../tests/support/account";
+import { deletionOf, openAccount } from "../tests/support/account";
 import { test } from "./support/test";
 import { inEveryLook } from "./support/tour";
 
@@ -111,9 +111,10 @@ inEveryLook((inspect) => {
 
       // Another device deletes the class, and the app hears of it on returning to the front.
       const account = await openAccount(server.url, await teacher.token());
-      const classRoom = (await account.pullAll()).find(({ kind }) => kind === "class");
+      const items = await account.pullAll();
+      const classRoom = items.find(({ kind }) => kind === "class");
       await teacher.openClass();
-      await account.push(tombstoneOf(classRoom));
+      await account.push(deletionOf(classRoom, items));
       await teacher.comeBack();
       await visit("sync-deleted", [], "This class has been deleted");
       await visit("session-deleted", ["Back", /^Review helper result/], "Math has been deleted");

@@ -30,7 +30,9 @@ test("acceptance 12: a check saved offline goes from pending to synced", async (
 
   await teacher.tap("Back", "Back");
   await teacher.sees("Keep your recovery key somewhere safe");
-  await teacher.tap("Open Settings");
+  await teacher.tap("Show recovery key");
+  await teacher.sees("Your recovery key", account.token.slice(0, 4));
+  await teacher.tap("Close", "Settings");
   await teacher.sees("Up to date", "No changes waiting", /Last sync: Today, 4 March, 08:0\d/);
   await teacher.tap("Back");
   await expect(teacher.text("Keep your recovery key")).toBeHidden();
@@ -155,7 +157,9 @@ test.describe("a second phone", () => {
     const earlier = await openAccount(server.url, await second.token());
     await second.tap("Settings");
     await second.enterKey(token);
-    await second.tap("Delete earlier copy");
+    await second.sees("This device has 8A. The cloud copy has 7-1.");
+    await second.tap("Merge", "Delete earlier copy");
+    await second.sees("Earlier copy deleted");
     await second.sees("No changes waiting");
     await expect.poll(async () => (await earlier.send("/sync/pull")).status).toBe(401);
     await teacher.relaunch();
@@ -176,8 +180,11 @@ test.describe("a second phone", () => {
     await teacher.relaunch();
     await teacher.sees(
       "7-1 · Math · 4 March 2025 was changed on two devices. The other device’s version was kept.",
+      "It has seat 3: not submitted instead of submitted.",
     );
-    await teacher.tap("Dismiss");
+    await teacher.tap("Open the record");
+    await teacher.sees("Not submitted 1, 2, 3");
+    await teacher.tap("Back", "Dismiss");
     await expect(teacher.text("two devices")).toBeHidden();
   });
 

@@ -4,12 +4,12 @@ import { blankSeats } from "@desktally/core/seats";
 import { tally } from "@desktally/core/tally";
 import { listClassesAndSubjects, moveEntry } from "../src/db/classes";
 import { openDatabase } from "../src/db/database";
-import { listDrafts, putDraft } from "../src/db/drafts";
+import { listDraftSlots, putDraft } from "../src/db/drafts";
 import { patchEntity, removeEntity } from "../src/db/edits";
 import { buildExport } from "../src/db/export";
 import { listRecords, saveRecord } from "../src/db/records";
 import { versions } from "../src/db/schema";
-import { seedClass } from "./support/markbook";
+import { seedClass } from "./support/classes";
 import { anyRoster, fc } from "./support/properties";
 import { openTestSqlite } from "./support/sqlite";
 
@@ -113,7 +113,7 @@ test.each(["class", "subject"])(
       }
       await removeEntity(db, kind, doomed[`${kind}Id`]);
       expect(await listRecords(db, {})).toMatchObject([other]);
-      expect(await listDrafts(db)).toMatchObject([other]);
+      expect(await listDraftSlots(db)).toMatchObject([other]);
       const ledger = await db.select().from(versions);
       expect(ledger.filter(({ deleted }) => deleted)).toMatchObject([{ kind }]);
       expect(ledger.filter((row) => row.kind === "record")).toHaveLength(1);

@@ -1,5 +1,6 @@
 import { dayOf } from "@desktally/core/days";
 import { KINDS } from "@desktally/core/entities";
+import { firstVersion } from "@desktally/core/sync/lineage";
 import type { SQLiteDatabase } from "expo-sqlite";
 import { listClassesAndSubjects } from "../../src/db/classes";
 import { TABLES } from "../../src/db/contents";
@@ -21,9 +22,10 @@ export async function loadSample(sqlite: SQLiteDatabase, name: string) {
     const school = makeSchool(plan, dayOf(new Date()));
     const fresh = {
       deleted: false,
-      updatedAt: Date.now(),
-      baseUpdatedAt: null,
-      superseded: [],
+      ...firstVersion(Date.now()),
+      madeHere: true,
+      serverUpdatedAt: null,
+      waitingSince: Date.now(),
       syncState: "pending" as const,
     };
     for (const kind of KINDS) {

@@ -1,46 +1,61 @@
-import type { Stamped, SyncStore } from "@desktally/api/store";
+import type { Change, SyncStore } from "@desktally/api/store";
+import type { Totals } from "@desktally/core/sync/checksum";
 import { parentIds } from "@desktally/core/sync/items";
 import { Mutex } from "async-mutex";
 
+interface Account {
+  tokenDigest: string;
+  lastCursor: number;
+  totals: Totals;
+  items: Map<string, Change>;
+}
+
 export function memorySync(): SyncStore {
-  const accounts = new Map<
-    string,
-    { tokenDigest: string; lastStamp: number; items: Map<string, Stamped> }
-  >();
+  const accounts = new Map<string, Account>();
   const turn = new Mutex();
   return {
-    addAccount: async (id, tokenDigest) =>
-      void accounts.set(id, { tokenDigest, lastStamp: 0, items: new Map() }),
+    async addAccount(id, tokenDigest) {
+      const totals = { count: 0, checksum: 0 };
+      accounts.set(id, { tokenDigest, lastCursor: 0, totals, items: new Map() });
+    },
 
     accountFor: async (digest) =>
       [...accounts].find(([, account]) => account.tokenDigest === digest)?.[0],
 
-    eraseAccount: async (id) => void accounts.delete(id),
+    async eraseAccount(id) {
+      accounts.delete(id);
+    },
 
     lockAccount: (id, work) =>
       turn.runExclusive(async () => {
         const account = accounts.get(id);
         if (!account) return undefined;
-        const { items, lastStamp } = account;
+        const { items, lastCursor, totals } = account;
         return work({
-          lastStamp,
-          itemCount: items.size,
+          lastCursor,
+          totals,
           find: async (ids) => ids.flatMap((wanted) => items.get(wanted)?.item ?? []),
-          async write(changes, _added, deletedParents) {
+          childrenOf: async (ids) =>
+            [...items.values()]
+              .map(({ item }) => item)
+              .filter((item) => parentIds(item).some((parent) => ids.includes(parent))),
+          async write(changes, removedIds, newTotals) {
             for (const change of changes) items.set(change.item.id, change);
-            for (const { item } of items.values()) {
-              if (deletedParents.some((parent) => parentIds(item).includes(parent)))
-                items.delete(item.id);
-            }
-            account.lastStamp = changes.at(-1)!.stamp;
+            for (const removed of removedIds) items.delete(removed);
+            account.lastCursor = changes.at(-1)!.cursor;
+            account.totals = newTotals;
           },
         });
       }),
 
-    changesSince: async (accountId, since, limit) =>
-      [...(accounts.get(accountId)?.items.values() ?? [])]
-        .filter(({ stamp }) => stamp > since)
-        .sort((a, b) => a.stamp - b.stamp)
-        .slice(0, limit),
+    async readPage(accountId, { since, limit, kind }) {
+      const account = accounts.get(accountId);
+      if (!account) return undefined;
+      const changes = [...account.items.values()]
+        .filter(({ cursor, item }) => cursor > since && (!kind || item.kind === kind))
+        .sort((a, b) => a.cursor - b.cursor);
+      const more = changes.length > limit;
+      return { changes: changes.slice(0, limit), more, totals: account.totals };
+    },
   };
 }

@@ -1,9 +1,27 @@
-import { causeOf } from "@desktally/core/errors";
+import type { Kind } from "@desktally/core/entities";
 import { parseRecoveryKey } from "@desktally/core/sync/token";
+import { shapeProblem } from "@desktally/core/sync/validation";
 import type { PullResult, PushResult, WireItem } from "@desktally/core/sync/wire";
 import { create, isAxiosError, type AxiosRequestConfig } from "axios";
+import { ServerError } from "../types/errors";
 
 const TIMEOUT_MS = 15_000;
+
+function classify(error: unknown): never {
+  if (!isAxiosError<{ error?: unknown } | undefined>(error)) throw error;
+  if (!error.response) throw new ServerError("unreachable");
+  const { status, data } = error.response;
+  if (status === 401) throw new ServerError("unknownKey");
+  if (status >= 500) throw new ServerError("failed");
+  throw new ServerError("refused", typeof data?.error === "string" ? data.error : "");
+}
+
+function requireReadable(items: WireItem[]) {
+  for (const item of items) {
+    const problem = shapeProblem(item);
+    if (problem) throw new ServerError("appOutdated", problem);
+  }
+}
 
 export function createClient(baseURL: string) {
   const http = create({ baseURL, timeout: TIMEOUT_MS });
@@ -14,11 +32,9 @@ export function createClient(baseURL: string) {
     token: string | null,
     isOurs: (data: T) => unknown,
   ) {
-    const { data } = await http.request<T>({
-      ...config,
-      headers: token ? { Authorization: `Bearer ${token}` } : {},
-    });
-    if (!isOurs(data)) throw new Error("Something other than the DeskTally server answered.");
+    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    const { data } = await http.request<T>({ ...config, headers }).catch(classify);
+    if (!isOurs(data)) throw new ServerError("foreign");
     return data;
   }
 
@@ -27,30 +43,25 @@ export function createClient(baseURL: string) {
       call<{ token: string }>({ method: "POST", url: "/accounts" }, null, (data) =>
         parseRecoveryKey(String(data.token)),
       ),
+
     eraseAccount: (token: string) =>
       call({ method: "DELETE", url: "/accounts/me" }, token, (data) => !data),
-    push: (token: string, items: WireItem[]) =>
-      call<PushResult>(
-        { method: "POST", url: "/sync/push", data: items },
-        token,
-        (data) => data.serverTime,
-      ),
-    pull: (token: string, since: string | null) =>
-      call<PullResult>({ url: "/sync/pull", params: { since } }, token, (data) => data.serverTime),
+
+    async push(token: string, items: WireItem[]) {
+      const request = { method: "POST", url: "/sync/push", data: items };
+      const result = await call<PushResult>(request, token, (data) => data.serverTime);
+      requireReadable(result.overwritten.map(({ item }) => item));
+      return result;
+    },
+
+    async pull(token: string, since: string | null, kind?: Kind) {
+      const request = { url: "/sync/pull", params: { since, kind } };
+      const page = await call<PullResult>(request, token, (data) => data.serverTime);
+      if (!page.more && !page.totals) throw new ServerError("serverOutdated");
+      requireReadable(page.records);
+      return page;
+    },
   };
 }
 
 export type Client = ReturnType<typeof createClient>;
-
-/** No network, or no answer in time. */
-export const isUnreachable = (error: unknown) => isAxiosError(error) && !error.response;
-
-export const isUnknownAccount = (error: unknown) =>
-  isAxiosError(error) && error.response?.status === 401;
-
-/** Any failure in words for the teacher, with the server's own for a refusal. */
-export function explain(error: unknown): string {
-  if (isUnreachable(error)) return "The server cannot be reached. Check your connection.";
-  const refusal = isAxiosError<{ error?: unknown }>(error) && error.response?.data?.error;
-  return typeof refusal === "string" ? refusal : causeOf(error);
-}

@@ -7,26 +7,60 @@ import { size, space } from "@desktally/ui/tokens";
 import { Touch } from "@desktally/ui/Touch";
 import { useOverlays } from "@desktally/ui/useOverlays";
 import { StyleSheet } from "react-native";
-import { useTeacher, useToday } from "../hooks/useTeacher";
+import { useServices, useToday } from "../hooks/useServices";
 
 interface Props {
-  label: "Date" | "Month" | "Start date" | "End date";
   value: Day;
   onChange: (day: Day) => void;
 }
 
-/** Steps a day or a month with its arrows, and opens the date picker from its middle. */
-export function DayStepper({ label, value, onChange }: Props) {
-  const { device } = useTeacher();
-  const overlays = useOverlays();
+/** The date of a check, which warns of one that has not come yet. */
+export function DayStepper(props: Props) {
   const today = useToday();
-  const shift = label === "Month" ? shiftMonth : shiftDay;
-  const unit = label === "Date" ? "day" : label.toLowerCase();
-  const future = label === "Date" && value > today;
-  const text =
-    label === "Date"
-      ? describeDay(value, today)
-      : formatDay(value, label === "Month" ? "month" : "full");
+  const text = describeDay(props.value, today);
+  return (
+    <Stepper
+      {...props}
+      label="Date"
+      unit="day"
+      text={text}
+      shift={shiftDay}
+      future={props.value > today}
+    />
+  );
+}
+
+export function MonthStepper(props: Props) {
+  return (
+    <Stepper {...props} label="Month" text={formatDay(props.value, "month")} shift={shiftMonth} />
+  );
+}
+
+export function RangeEndStepper(props: Props & { label: string }) {
+  return <Stepper {...props} text={formatDay(props.value)} shift={shiftDay} />;
+}
+
+interface StepperProps extends Props {
+  label: string;
+  /** What the arrows are said to step. */
+  unit?: string;
+  text: string;
+  shift: (day: Day, by: number) => Day;
+  future?: boolean;
+}
+
+/** Steps with its arrows, and opens the date picker from its middle. */
+function Stepper({
+  label,
+  unit = label.toLowerCase(),
+  text,
+  shift,
+  future,
+  value,
+  onChange,
+}: StepperProps) {
+  const { device } = useServices();
+  const overlays = useOverlays();
 
   async function pick() {
     const day = await device.pickDay(label, value, overlays);

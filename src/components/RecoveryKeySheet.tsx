@@ -1,43 +1,72 @@
+import { listNames } from "@desktally/core/phrases";
 import { parseRecoveryKey, TOKEN_LENGTH } from "@desktally/core/sync/token";
 import { Button } from "@desktally/ui/Button";
 import { Field } from "@desktally/ui/Field";
 import { Text } from "@desktally/ui/Text";
 import { useDismissGuard, useOverlays } from "@desktally/ui/useOverlays";
 import { useFormik } from "formik";
-import { explain, isUnknownAccount } from "../api/client";
 import { useAttempt } from "../hooks/useAttempt";
-import type { Sync } from "../state/sync";
+import type { Sync } from "../state/sync/sync";
+import { problemOf } from "../types/errors";
+import { explainError } from "../wording/errors";
 
 /** Returns the way to ask for a recovery key and join its account. */
 export function useRecoveryKeySheet() {
-  const { confirmLoss, sheet, toast } = useOverlays();
+  const { ask, confirmLoss, sheet, toast } = useOverlays();
   const attempt = useAttempt();
 
-  return async (sync: Sync) => {
-    const joined = await sheet<Joined>("Use a recovery key", (close) => (
-      <KeyForm sync={sync} onJoined={close} />
-    ));
-    if (!joined) return;
-    toast("Recovery key accepted");
-    const { leftBehind } = joined;
-    if (!leftBehind) return;
-    const answer = await confirmLoss({
+  async function offerToDelete(sync: Sync, earlierKey: string) {
+    const wanted = await confirmLoss({
       title: "Delete the earlier cloud copy?",
       message:
         "This device’s records now sync under the key you entered. Its earlier copy is still on the server; keep it if another device uses it.",
       verb: "Delete earlier copy",
       cancel: "Keep it",
     });
-    if (answer)
-      await attempt(() => sync.eraseLeftBehind(leftBehind), "Could not delete the earlier copy");
+    if (wanted) await deleteEarlier(sync, earlierKey);
+  }
+
+  async function deleteEarlier(sync: Sync, earlierKey: string) {
+    toast("Deleting the earlier copy…");
+    if (await sync.deleteEarlierCopy(earlierKey)) return toast("Earlier copy deleted");
+    const again = await ask({
+      title: "The deletion is not confirmed",
+      message: "The server did not answer, so the earlier copy may still be there.",
+      answers: ["Try again"],
+    });
+    if (again) await deleteEarlier(sync, earlierKey);
+  }
+
+  return async function askForKey(sync: Sync) {
+    const closed = new AbortController();
+
+    async function join(token: string, close: () => void) {
+      const { here, there } = await sync.previewJoin(token);
+      if (closed.signal.aborted) return;
+      if (here.length > 0 && there.length > 0 && !(await ask(mergeQuestion(here, there)))) return;
+      const joined = await sync.join(token, closed.signal);
+      if (!joined) return;
+      close();
+      toast("Recovery key accepted");
+      const { leftBehind } = joined;
+      if (leftBehind)
+        void attempt(() => offerToDelete(sync, leftBehind), "Could not delete the earlier copy");
+    }
+
+    await sheet("Use a recovery key", (close) => <KeyForm onKey={(token) => join(token, close)} />);
+    closed.abort();
   };
 }
 
-interface Joined {
-  leftBehind: string | null;
-}
+const mergeQuestion = (here: string[], there: string[]) => ({
+  title: "Merge with this cloud copy?",
+  message:
+    `This device has ${listNames(here)}. The cloud copy has ${listNames(there)}. ` +
+    "Every device with this key will then have all of them, and a merge cannot be undone.",
+  answers: ["Merge"],
+});
 
-function KeyForm({ sync, onJoined }: { sync: Sync; onJoined: (joined: Joined) => void }) {
+function KeyForm({ onKey }: { onKey: (token: string) => Promise<void> }) {
   const form = useFormik({
     initialValues: { key: "" },
     async onSubmit({ key }, { setErrors }) {
@@ -47,17 +76,17 @@ function KeyForm({ sync, onJoined }: { sync: Sync; onJoined: (joined: Joined) =>
           key: `That is not a recovery key. Check each of its ${TOKEN_LENGTH} letters and digits.`,
         });
       try {
-        onJoined({ leftBehind: await sync.join(token) });
+        await onKey(token);
       } catch (error) {
+        const unknown = problemOf(error) === "unknownKey";
         setErrors({
-          key: isUnknownAccount(error)
-            ? "No cloud copy has this key. Check it for a slip."
-            : explain(error),
+          key: unknown ? "No cloud copy has this key. Check it for a slip." : explainError(error),
         });
       }
     },
   });
-  useDismissGuard(form.dirty);
+  // During Restore, closing is how the teacher calls it off, so it must not wait for an answer.
+  useDismissGuard(form.dirty && !form.isSubmitting);
 
   return (
     <>
@@ -72,7 +101,7 @@ function KeyForm({ sync, onJoined }: { sync: Sync; onJoined: (joined: Joined) =>
         value={form.values.key}
         error={form.errors.key}
         onChangeText={form.handleChange("key")}
-        onSubmitEditing={form.submitForm}
+        onSubmitEditing={form.isSubmitting ? undefined : form.submitForm}
       />
       <Button label="Restore" busy={form.isSubmitting} onPress={form.submitForm} />
     </>

@@ -1,23 +1,21 @@
 import { isActive } from "@desktally/core/entities";
 import { IconButton } from "@desktally/ui/IconButton";
 import { Row } from "@desktally/ui/Row";
-import { moveEntry } from "../db/classes";
 import { useAttempt } from "../hooks/useAttempt";
 import { useClass, useClasses } from "../hooks/useClasses";
-import { useTeacher } from "../hooks/useTeacher";
+import { useServices } from "../hooks/useServices";
 
 /** Moves the subjects of `classId` up and down, or without it the classes. */
 export function ReorderList({ classId }: { classId?: string }) {
-  const { markbook } = useTeacher();
+  const actions = useServices().classes;
   const attempt = useAttempt();
   const { classes } = useClasses();
   const { subjects } = useClass(classId);
   const entries = (classId ? subjects : classes).filter(isActive);
 
   function move(id: string, step: 1 | -1) {
-    const write = () => markbook.edit((db) => moveEntry(db, id, step));
     // Two taps mean two places, so no move repeats another.
-    void attempt(write, "Could not save", Symbol());
+    void attempt(() => actions.move(id, step), "Could not save", Symbol());
   }
 
   return entries.map(({ id, name }, index) => (

@@ -21,11 +21,7 @@ export function SlotFields({ subjects, value, onChange }: Props) {
         />
       </Labelled>
       <Labelled label="Date">
-        <DayStepper
-          label="Date"
-          value={value.date}
-          onChange={(date) => onChange({ ...value, date })}
-        />
+        <DayStepper value={value.date} onChange={(date) => onChange({ ...value, date })} />
       </Labelled>
     </>
   );

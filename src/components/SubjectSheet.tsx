@@ -7,11 +7,9 @@ import { Text } from "@desktally/ui/Text";
 import { useDismissGuard, useOverlays } from "@desktally/ui/useOverlays";
 import { useFormik } from "formik";
 import { useRef } from "react";
-import { addSubject } from "../db/classes";
-import { patchEntity } from "../db/edits";
 import { useAttempt } from "../hooks/useAttempt";
 import { useClass } from "../hooks/useClasses";
-import { useTeacher } from "../hooks/useTeacher";
+import { useServices } from "../hooks/useServices";
 import { shownError } from "./shownError";
 import { SubjectField, SubjectSuggestions } from "./SubjectEntry";
 
@@ -31,7 +29,7 @@ interface Props {
 }
 
 function SubjectForm({ classId, renaming, onClose }: Props) {
-  const { markbook } = useTeacher();
+  const { classes } = useServices();
   const attempt = useAttempt();
   const { subjects } = useClass(classId);
   const others = subjects
@@ -41,11 +39,8 @@ function SubjectForm({ classId, renaming, onClose }: Props) {
 
   function store(name: string, onStored?: () => void) {
     async function write() {
-      await markbook.edit((db) =>
-        renaming
-          ? patchEntity(db, "subject", renaming.id, { name })
-          : addSubject(db, classId, name),
-      );
+      if (renaming) await classes.renameSubject(renaming.id, name);
+      else await classes.addSubject(classId, name);
       onStored?.();
     }
     return attempt(write, "Could not save", nameKey(name));

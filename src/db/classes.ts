@@ -1,11 +1,9 @@
-import { isActive, newId, type ClassRoom, type ListedKind } from "@desktally/core/entities";
+import { isActive, newId, type ClassFields, type ListedKind } from "@desktally/core/entities";
 import { max } from "drizzle-orm";
 import { TABLES } from "./contents";
 import type { Db } from "./database";
 import { patchEntity, putEntity, requireEntity } from "./edits";
 import { classes, subjects } from "./schema";
-
-export type ClassFields = Omit<ClassRoom, "id" | "order" | "archived" | "createdAt">;
 
 /** Two phones can give out the same position; the id settles it alike on both. */
 export const listClassesAndSubjects = async (db: Db) => ({
@@ -29,17 +27,20 @@ export async function addClass(db: Db, fields: ClassFields, subjectNames: readon
   for (const name of subjectNames) await addSubject(db, entry.id, name);
 }
 
-/** Moves a class one place among the active classes, or a subject among those of its class. */
-export async function moveEntry(db: Db, id: string, step: 1 | -1) {
+/** Every class if `id` is a class's, or else the subjects of its class. */
+export async function listSiblings(db: Db, id: string) {
   const lists = await listClassesAndSubjects(db);
   const classId = lists.subjects.find((subject) => subject.id === id)?.classId;
-  const list = classId
-    ? lists.subjects.filter((subject) => subject.classId === classId)
-    : lists.classes;
-  const ids = list.filter(isActive).map((entry) => entry.id);
+  return classId ? lists.subjects.filter((subject) => subject.classId === classId) : lists.classes;
+}
+
+/** Moves a class or subject one place among its active siblings. */
+export async function moveEntry(db: Db, id: string, step: 1 | -1) {
+  const entries = (await listSiblings(db, id)).filter(isActive);
+  const ids = entries.map((entry) => entry.id);
   const from = ids.indexOf(id);
   if (from < 0 || !ids[from + step]) return;
   ids.splice(from + step, 0, ...ids.splice(from, 1));
-  for (const [order, entryId] of ids.entries())
-    await patchEntity(db, classId ? "subject" : "class", entryId, { order }, { minor: true });
+  const kind = "classId" in entries[from]! ? "subject" : "class";
+  for (const [order, entryId] of ids.entries()) await patchEntity(db, kind, entryId, { order });
 }

@@ -6,12 +6,15 @@ import { drafts } from "./schema";
 
 type Draft = typeof drafts.$inferSelect;
 
-export const listDrafts = (db: Db) => db.select().from(drafts).orderBy(drafts.date);
+export function listDraftSlots(db: Db) {
+  const { id, classId, subjectId, date } = drafts;
+  return db.select({ id, classId, subjectId, date }).from(drafts).orderBy(date);
+}
 
 export const findDraft = (db: Db, slot: Slot) => findRow(db, drafts, recordIdOf(slot));
 
-export const putDraft = (db: Db, draft: Omit<Draft, "id">) =>
-  putRows(db, drafts, [{ ...draft, id: recordIdOf(draft) }]);
+export const putDraft = (db: Db, draft: Omit<Draft, "id" | "spared">) =>
+  putRows(db, drafts, [{ ...draft, id: recordIdOf(draft), spared: false }]);
 
 export async function dropDraft(db: Db, slot: Slot) {
   await db.delete(drafts).where(eq(drafts.id, recordIdOf(slot)));

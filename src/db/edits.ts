@@ -1,42 +1,41 @@
-import type { Entities, Kind } from "@desktally/core/entities";
-import { stampAfter } from "@desktally/core/sync/clock";
-import { dropContent, TABLES } from "./contents";
+import type { Entities, Kind, ListedKind } from "@desktally/core/entities";
+import { memoryOf } from "@desktally/core/sync/deletion";
+import { differingFields, unchangedEditTimes } from "@desktally/core/sync/fields";
+import type { ListedItem } from "@desktally/core/sync/items";
+import { versionAfter } from "@desktally/core/sync/lineage";
+import { dropContent, loadFamily, TABLES, type Version } from "./contents";
 import type { Db } from "./database";
 import { findRow, putRows } from "./rows";
 import { versions } from "./schema";
-import { getSetting } from "./settings";
+import { serverNow } from "./settings";
 
 // Every change that the teacher makes to a class, subject or record passes through this file.
 
-interface Manner {
-  /** Dates the change just after the last version, so that any real edit on another device beats it. */
-  minor?: boolean;
-}
-
-async function stamp(db: Db, kind: Kind, id: string, deleted: boolean, { minor }: Manner = {}) {
-  const now = minor ? 0 : Date.now() + (await getSetting(db, "clockOffset"));
-  const last = await findRow(db, versions, id);
-  await putRows(db, versions, [
-    {
-      id,
-      kind,
-      deleted,
-      updatedAt: stampAfter(now, last?.updatedAt ?? null),
-      baseUpdatedAt: last?.baseUpdatedAt ?? null,
-      superseded: last && last.syncState !== "synced" ? [...last.superseded, last.updatedAt] : [],
-      syncState: "pending",
-    },
-  ]);
-}
-
-export async function putEntity<K extends Kind>(
+async function nextVersion(
   db: Db,
-  kind: K,
-  entity: Entities[K],
-  manner?: Manner,
-) {
+  kind: Kind,
+  id: string,
+  last: Version | undefined,
+): Promise<Version> {
+  return {
+    id,
+    kind,
+    deleted: false,
+    ...versionAfter(last ? [last] : [], await serverNow(db)),
+    baseUpdatedAt: last?.baseUpdatedAt ?? null,
+    editedAt: {},
+    madeHere: true,
+    serverUpdatedAt: last?.serverUpdatedAt ?? null,
+    syncState: "pending",
+    waitingSince: last?.waitingSince ?? Date.now(),
+  };
+}
+
+/** Adds a class or subject, or saves a record. */
+export async function putEntity<K extends Kind>(db: Db, kind: K, entity: Entities[K]) {
+  const version = await nextVersion(db, kind, entity.id, await findRow(db, versions, entity.id));
   await putRows(db, TABLES[kind as Kind], [entity]);
-  await stamp(db, kind, entity.id, false, manner);
+  await putRows(db, versions, [version]);
 }
 
 export async function requireEntity<K extends Kind>(db: Db, kind: K, id: string) {
@@ -45,20 +44,31 @@ export async function requireEntity<K extends Kind>(db: Db, kind: K, id: string)
   return entity as Entities[K];
 }
 
-/** Changes some fields. A change to nothing makes no new version, so it can outdate no other edit. */
-export async function patchEntity<K extends Kind>(
+/** Changes some fields of a class or subject. The others keep their edit times, and so undo nothing. */
+export async function patchEntity<K extends ListedKind>(
   db: Db,
   kind: K,
   id: string,
   patch: Partial<Entities[K]>,
-  manner?: Manner,
 ) {
   const before = await requireEntity(db, kind, id);
   const after = { ...before, ...patch };
-  if (JSON.stringify(after) !== JSON.stringify(before)) await putEntity(db, kind, after, manner);
+  const edited = differingFields(before, after);
+  if (edited.length === 0) return;
+
+  const last = await findRow(db, versions, id);
+  const version = await nextVersion(db, kind, id, last);
+  version.editedAt = unchangedEditTimes({ ...last, content: before } as ListedItem);
+  for (const field of edited) version.editedAt[field] = version.updatedAt;
+  await putRows(db, TABLES[kind as ListedKind], [after]);
+  await putRows(db, versions, [version]);
 }
 
 export async function removeEntity(db: Db, kind: Kind, id: string) {
+  const last = await findRow(db, versions, id);
+  if (!last || last.deleted) return;
+  const tombstone = { ...(await nextVersion(db, kind, id, last)), deleted: true };
+  if (kind !== "record") Object.assign(tombstone, memoryOf(await loadFamily(db, kind, id)));
   await dropContent(db, kind, id);
-  await stamp(db, kind, id, true);
+  await putRows(db, versions, [tombstone]);
 }

@@ -29,14 +29,21 @@ const ofKnownSubject = and(
 /** Newest day first, then in subject order. */
 export const listRecords = (db: Db, filter: RecordFilter) =>
   db
-    .select({ ...getTableColumns(records), syncState: versions.syncState })
+    .select(getTableColumns(records))
     .from(records)
     .innerJoin(subjects, ofKnownSubject)
-    .innerJoin(versions, eq(versions.id, records.id))
     .where(matching(filter))
     .orderBy(desc(records.date), subjects.order, subjects.id);
 
-export type ListedRecord = Awaited<ReturnType<typeof listRecords>>[number];
+/** By record id. */
+export async function listSyncStates(db: Db, filter: RecordFilter) {
+  const rows = await db
+    .select({ id: records.id, syncState: versions.syncState })
+    .from(records)
+    .innerJoin(versions, eq(versions.id, records.id))
+    .where(matching(filter));
+  return Object.fromEntries(rows.map(({ id, syncState }) => [id, syncState]));
+}
 
 export async function countRecords(db: Db, filter: RecordFilter) {
   const [row] = await db
@@ -54,6 +61,7 @@ export const findRecord = (db: Db, slot: Slot) => findRow(db, records, recordIdO
  * holds any other record, nothing is written and that record is returned.
  */
 export async function saveRecord(db: Db, record: CheckRecord, replacing: Seats | null) {
+  await requireEntity(db, "class", record.classId);
   await requireEntity(db, "subject", record.subjectId);
   const stored = await findRow(db, records, record.id);
   if (stored && stored.seats !== replacing) return stored;

@@ -20,7 +20,7 @@ export async function findRows<T extends Keyed>(db: Db, table: T, ids: readonly 
   return new Map(rows.map((row) => [row.id as string, row as T["$inferSelect"]]));
 }
 
-/** Inserts whole rows, replacing those with the same ids. */
+/** Inserts whole rows, or updates those with the same ids. SQLite's REPLACE would skip triggers. */
 export async function putRows<T extends Keyed>(
   db: Db,
   table: T,
@@ -34,7 +34,9 @@ export async function putRows<T extends Keyed>(
   );
   const cells = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(", "));
   const values = rows.map((row) => columns.map(([key]) => row[key]));
+  const updated = sql.raw(columns.map(([, column]) => `excluded."${column.name}"`).join(", "));
   await db.run(
-    sql`insert or replace into ${table} (${names}) select ${cells} from ${each(values)}`,
+    sql`insert into ${table} (${names}) select ${cells} from ${each(values)} where true
+      on conflict (id) do update set (${names}) = (${updated})`,
   );
 }

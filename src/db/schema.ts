@@ -1,4 +1,6 @@
 import { CLASS_COLOURS, KINDS, SOURCES, type SeatsPerRow } from "@desktally/core/entities";
+import type { Lineage } from "@desktally/core/sync/items";
+import type { NoticeFacts } from "../types/notices";
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 // There are no foreign keys, because sync may bring a record before its class or subject.
@@ -49,6 +51,8 @@ export const drafts = sqliteTable("drafts", {
   ...marked(),
   /** The record's seats when marking began, or null if there was no record. */
   startedFrom: text("started_from"),
+  /** A deletion has been overruled since these marks were made, so the next one may take them. */
+  spared: integer("spared", { mode: "boolean" }).notNull().default(false),
 });
 
 /** Where each class, subject and record stands with the server. A deleted one keeps only this row. */
@@ -59,19 +63,34 @@ export const versions = sqliteTable(
     kind: text("kind", { enum: KINDS }).notNull(),
     deleted: integer("deleted", { mode: "boolean" }).notNull(),
     updatedAt: integer("updated_at").notNull(),
-    /** The version that this device last had from the server. */
     baseUpdatedAt: integer("base_updated_at"),
-    /** This device's own earlier versions since then. The server may hold one whose answer was lost. */
-    superseded: text("superseded", { mode: "json" }).$type<number[]>().notNull(),
+    seen: text("superseded", { mode: "json" }).$type<number[]>().notNull(),
+    outranked: text("outranked", { mode: "json" }).$type<number[]>().notNull().default([]),
+    editedAt: text("edited_at", { mode: "json" })
+      .$type<Lineage["editedAt"]>()
+      .notNull()
+      .default({}),
+    /** The teacher made this version on this device. Any other is only a copy. */
+    madeHere: integer("made_here", { mode: "boolean" }).notNull().default(false),
+    /** The version that the server was last known to hold. */
+    serverUpdatedAt: integer("server_updated_at"),
     syncState: text("sync_state", { enum: ["pending", "synced", "error"] }).notNull(),
+    /** On this device's clock. Null while it is synced. */
+    waitingSince: integer("waiting_since"),
   },
   (table) => [index("versions_by_state").on(table.syncState)],
 );
+
+/** One row: the totals of every `serverUpdatedAt`. Triggers on `versions` keep it current. */
+export const expectedTotals = sqliteTable("expected_totals", {
+  count: integer("count").notNull(),
+  checksum: integer("checksum").notNull(),
+});
 
 export const settings = sqliteTable("settings", { id: id(), value: text("value").notNull() });
 
 /** What sync has to tell the teacher, until it is dismissed. */
 export const notices = sqliteTable("notices", {
   id: integer("id").primaryKey({ autoIncrement: true }),
-  text: text("text").notNull(),
+  facts: text("text", { mode: "json" }).$type<NoticeFacts>().notNull(),
 });

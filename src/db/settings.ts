@@ -10,8 +10,12 @@ export interface Settings {
   account: string | null;
   cursor: string | null;
   lastSyncAt: number | null;
-  /** Why sync waits for the teacher: a 401, or the cloud copy was deleted. */
-  syncOff: "refused" | "stopped" | null;
+  /** The server may hold records that this device has yet to fetch for the first time. */
+  restoring: boolean;
+  /** A cloud copy was joined, and the names that this doubled have yet to be looked for. */
+  justJoined: boolean;
+  /** Why sync is off: a 401, or the teacher's deletion of the cloud copy, unconfirmed or done. */
+  syncOff: "refused" | "deleting" | "stopped" | null;
   /** The teacher has been told to keep the recovery key. */
   keyAdvised: boolean;
   /** The server's clock less this device's, in milliseconds. */
@@ -23,6 +27,8 @@ const DEFAULTS: Settings = {
   account: null,
   cursor: null,
   lastSyncAt: null,
+  restoring: false,
+  justJoined: false,
   syncOff: null,
   keyAdvised: false,
   clockOffset: 0,
@@ -42,3 +48,5 @@ export const putSettings = (db: Db, changes: Partial<Settings>) =>
     settings,
     Object.entries(changes).map(([id, value]) => ({ id, value: JSON.stringify(value) })),
   );
+
+export const serverNow = async (db: Db) => Date.now() + (await getSetting(db, "clockOffset"));

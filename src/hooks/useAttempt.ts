@@ -1,6 +1,6 @@
 import { useOverlays } from "@desktally/ui/useOverlays";
 import { useState } from "react";
-import { explain } from "../api/client";
+import { explainError } from "../wording/errors";
 
 /**
  * Runs an action, and tells the teacher if it fails. So that a double tap acts once, an action is
@@ -22,7 +22,7 @@ export function useAttempt() {
     } catch (error) {
       void ask({
         title: failure,
-        message: `Nothing has been lost, and you can try again.\n\n${explain(error)}`,
+        message: `Nothing has been lost, and you can try again.\n\n${explainError(error)}`,
       });
     } finally {
       running.delete(key);

@@ -1,11 +1,11 @@
 import type { Slot } from "@desktally/core/entities";
 import { dotted } from "@desktally/core/phrases";
 import { useStore } from "zustand";
-import { useTeacher } from "./useTeacher";
+import { useServices } from "./useServices";
 
 /** Every class and subject, archived ones included, in the teacher's order. */
 export function useClasses() {
-  const { store } = useTeacher().markbook;
+  const { store } = useServices().classes;
   return {
     classes: useStore(store, (state) => state.classes),
     subjects: useStore(store, (state) => state.subjects),
@@ -22,10 +22,10 @@ export function useClass(classId: string | undefined) {
 }
 
 /** A slot's class and title, or null once its class or subject has been deleted. */
-export function usePlace({ classId, subjectId }: Slot) {
+export function useSlotDetails({ classId, subjectId }: Slot) {
   const { classRoom, subjects } = useClass(classId);
   const subject = subjects.find(({ id }) => id === subjectId);
   return classRoom && subject ? { classRoom, title: dotted(classRoom.name, subject.name) } : null;
 }
 
-export type Place = NonNullable<ReturnType<typeof usePlace>>;
+export type SlotDetails = NonNullable<ReturnType<typeof useSlotDetails>>;

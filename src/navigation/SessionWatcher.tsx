@@ -2,13 +2,13 @@ import { useOverlays } from "@desktally/ui/useOverlays";
 import { StackActions, type NavigationContainerRef } from "@react-navigation/native";
 import { useEffect } from "react";
 import { StayAwake } from "@desktally/ui/StayAwake";
-import { useHelperSession, useTeacher } from "../hooks/useTeacher";
+import { useHelperSession, useServices } from "../hooks/useServices";
 import { isLive } from "../state/session";
 import type { Routes } from "../types/routes";
 
 /** Keeps the screen on during a session, and opens Review when the count arrives. */
 export function SessionWatcher({ navigation }: { navigation: NavigationContainerRef<Routes> }) {
-  const { store } = useTeacher().session;
+  const { store } = useServices().session;
   const overlays = useOverlays();
   const session = useHelperSession();
 

@@ -5,11 +5,11 @@ import type { LinkEnding } from "@desktally/core/pairing/link";
 import { createStore } from "zustand";
 import type { Client } from "../api/client";
 import { canReachRelay, hostOverRelay, type Hosting } from "../api/relay";
-import type { Database } from "../db/database";
 import { grantFor } from "../db/grant";
 import type { Secrets } from "../types/device";
 import type { HelperSession } from "../types/session";
 import { isLive, type Session } from "./session";
+import type { Storage } from "./storage";
 
 const OPENING_TRIES = 5;
 
@@ -17,7 +17,7 @@ interface Parts {
   apiUrl: string;
   client: Client;
   secrets: Secrets;
-  database: Database;
+  storage: Storage;
   session: Session;
 }
 
@@ -29,7 +29,7 @@ const IDLE = {
 };
 
 /** The live link of the helper session: who is asking, who is counting, and whether it is up. */
-export function createPairing({ apiUrl, client, secrets, database, session }: Parts) {
+export function createPairing({ apiUrl, client, secrets, storage, session }: Parts) {
   const store = createStore(() => IDLE);
   let hosting: Hosting | undefined;
   let starting: Promise<void> | null = null;
@@ -78,7 +78,7 @@ export function createPairing({ apiUrl, client, secrets, database, session }: Pa
   }
 
   async function open(slot: Slot) {
-    const grant = await database.read((db) => grantFor(db, slot));
+    const grant = await storage.read((db) => grantFor(db, slot));
     let token = (await storedToken()) ?? (await freshToken());
     for (let tries = 0; tries < OPENING_TRIES; tries++) {
       const opening = {

@@ -1,30 +1,33 @@
 import { makeRecord } from "@desktally/core/entities";
 import type { Seats } from "@desktally/core/seats";
 import { createStore } from "zustand";
-import type { Database, Db } from "../db/database";
+import type { Db } from "../db/database";
 import { findRecord, saveRecord } from "../db/records";
 import { getSetting, putSettings } from "../db/settings";
 import type { HelperSession } from "../types/session";
-import type { Markbook } from "./markbook";
+import type { Storage } from "./storage";
 
 /** Still taking helpers, or being counted. */
 export const isLive = ({ state }: HelperSession) =>
   state === "open" || state === "awaitingApproval" || state === "granted";
 
 /** The stored life of this device's one helper session, from opening to Confirm or Discard. */
-export async function createSession(database: Database, markbook: Markbook) {
+export async function createSession(storage: Storage) {
   const stored = (db: Db) => getSetting(db, "helperSession");
-  const atLaunch = await database.read(stored);
+  const atLaunch = await storage.read(stored);
   const store = createStore(() => ({ session: atLaunch }));
 
   /** Applies a change to the session as it is stored by then. `false` leaves it alone. */
   async function update(change: (session: HelperSession) => Partial<HelperSession> | false) {
-    const session = await database.write(async (db) => {
-      const before = (await stored(db))!;
-      const helperSession = { ...before, ...change(before) };
-      await putSettings(db, { helperSession });
-      return helperSession;
-    });
+    const session = await storage.write(
+      async (db) => {
+        const before = (await stored(db))!;
+        const helperSession = { ...before, ...change(before) };
+        await putSettings(db, { helperSession });
+        return helperSession;
+      },
+      { syncs: false, outdates: [] },
+    );
     store.setState({ session });
   }
 
@@ -52,13 +55,16 @@ export async function createSession(database: Database, markbook: Markbook) {
         state: "confirmed",
         submission: null,
       };
-      const obstacle = await markbook.edit(async (db) => {
-        const saved = (await findRecord(db, session.slot))?.seats ?? null;
-        if (saved !== shown) return { seats: saved };
-        await saveRecord(db, makeRecord(session.slot, seats, "helper"), shown);
-        await putSettings(db, { helperSession: session });
-        return null;
-      });
+      const obstacle = await storage.write(
+        async (db) => {
+          const saved = (await findRecord(db, session.slot))?.seats ?? null;
+          if (saved !== shown) return { seats: saved };
+          await saveRecord(db, makeRecord(session.slot, seats, "helper"), shown);
+          await putSettings(db, { helperSession: session });
+          return null;
+        },
+        { syncs: true, outdates: [session.slot] },
+      );
       if (!obstacle) store.setState({ session });
       return obstacle;
     },

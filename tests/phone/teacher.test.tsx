@@ -7,7 +7,7 @@ import "../../index";
 import { Touch } from "../../packages/ui/src/Touch";
 import { openDatabase } from "../../src/db/database";
 import { listRecords } from "../../src/db/records";
-import { seedClass } from "../support/markbook";
+import { seedClass } from "../support/classes";
 import { openTestSqlite } from "../support/sqlite";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));

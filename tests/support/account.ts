@@ -1,4 +1,5 @@
 import { makeRecord, newId } from "@desktally/core/entities";
+import { firstVersion } from "@desktally/core/sync/lineage";
 import { toWire } from "@desktally/core/sync/wire";
 
 const T0 = Date.parse("2025-03-04T00:00:00Z");
@@ -8,7 +9,7 @@ const wire = (kind, content, at = 0, base = null, id = content.id) =>
     kind,
     id,
     content,
-    updatedAt: T0 + at,
+    ...firstVersion(T0 + at),
     baseUpdatedAt: base === null ? null : T0 + base,
   });
 
@@ -35,6 +36,12 @@ export function wireClass(name = "7B") {
 }
 
 export const tombstoneOf = ({ kind, id }, at, base) => wire(kind, null, at, base, id);
+
+/** The tombstone of a class or subject, from a device that had seen `items`. */
+export const deletionOf = (parent, items, at = 1) => ({
+  ...tombstoneOf(parent, at),
+  seen: items.map(({ updatedAt }) => Date.parse(updatedAt)),
+});
 
 /** A client of the HTTP API, on a new account unless `token` is given. */
 export async function openAccount(url, token) {

@@ -5,43 +5,54 @@ import { openDatabase } from "../../src/db/database";
 import { findRecord, saveRecord } from "../../src/db/records";
 import { records } from "../../src/db/schema";
 import { listNotices } from "../../src/db/sync/notices";
-import { countUnsynced } from "../../src/db/sync/outbox";
-import { createSync } from "../../src/state/sync";
+import { summariseUnsynced } from "../../src/db/sync/outbox";
+import { createQueryClient } from "../../src/state/queryClient";
+import { openStorage } from "../../src/state/storage";
+import { createSync } from "../../src/state/sync/sync";
+import { ServerError } from "../../src/types/errors";
+import { describeNotice } from "../../src/wording/notices";
 import { openTestSqlite } from "./sqlite";
 
-/** The teacher app below its screens. `around` wraps each push and pull, as a network would. */
-export async function openPhone(url) {
-  const database = await openDatabase(await openTestSqlite());
+export const deliver = (send) => send();
+export const stayOffline = () => Promise.reject(new ServerError("unreachable"));
+export const loseAnswer = (send) => send().then(stayOffline);
+
+/** The teacher app below its screens. `around` wraps each call to the server, as a network would. */
+export async function openPhone(url, databaseBytes) {
+  const sqlite = await openTestSqlite(databaseBytes);
+  const storage = await openStorage(await openDatabase(sqlite), createQueryClient());
   const real = createClient(url);
   const vault = new Map();
   const phone = {
-    ...database,
+    sqlite,
+    storage,
     vault,
-    around: (send) => send(),
+    read: storage.read,
+    write: (work) => storage.write(work, { syncs: true, outdates: ["classes"] }),
+    around: deliver,
     secrets: {
       get: async (name) => vault.get(name) ?? null,
       set: async (name, value) => void vault.set(name, value),
       remove: async (name) => void vault.delete(name),
     },
     save: (slot, seats) =>
-      database.write(async (db) =>
+      phone.write(async (db) =>
         saveRecord(db, makeRecord(slot, seats, "teacher"), (await findRecord(db, slot))?.seats),
       ),
     holdings: () =>
-      database.read(async (db) => ({
+      phone.read(async (db) => ({
         ...(await listClassesAndSubjects(db)),
         records: await db.select().from(records).orderBy(records.id),
       })),
-    notices: async () => (await database.read(listNotices)).map(({ text }) => text),
-    waiting: () => database.read(countUnsynced),
+    noticeFacts: async () => (await phone.read(listNotices)).map(({ facts }) => facts),
+    notices: async () => (await phone.noticeFacts()).map(describeNotice),
+    waiting: async () => (await phone.read(summariseUnsynced)).waiting,
   };
-  const client = {
-    ...real,
-    push: (...args) => phone.around(() => real.push(...args)),
-    pull: (...args) => phone.around(() => real.pull(...args)),
-  };
-  phone.sync = createSync({ client, secrets: phone.secrets, ...database });
-  /** One run, without the retry that a failure would schedule. */
+  const client = { ...real };
+  for (const call of ["push", "pull", "eraseAccount"])
+    client[call] = (...args) => phone.around(() => real[call](...args), call, args);
+  phone.sync = createSync({ client, secrets: phone.secrets, storage });
+  /** One run, without the next one that it would schedule. */
   phone.run = () => phone.sync.request().finally(phone.sync.stop);
   return phone;
 }

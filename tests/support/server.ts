@@ -1,11 +1,17 @@
 import { pino } from "pino";
 import { startDevApi } from "../../dev/server/api";
 import { openStore } from "../../dev/server/stores";
-import { hasPostgres, throwawayDatabase } from "./postgres";
+import { hasPostgres, query, throwawayDatabase } from "./postgres";
 
 /** The real routes in this process, on a store of their own, with a clock that a test can move. */
-export async function startTestServer({ postgres = hasPostgres, trustProxy = false, now } = {}) {
+export async function startTestServer({
+  postgres = hasPostgres,
+  trustProxy = false,
+  now,
+  dump,
+} = {}) {
   const database = postgres ? await throwawayDatabase() : undefined;
+  if (dump) await query(database.url, dump);
   const logged = [];
   const log = pino({}, { write: (line) => logged.push(line) });
   const store = await openStore(database?.url, log);

@@ -5,8 +5,10 @@ const engine = initSqlJs();
 /** Real SQLite, behind the part of expo-sqlite's interface that the app calls. */
 export async function openTestSqlite(bytes) {
   const raw = new (await engine).Database(bytes);
+  const executed = [];
   return {
     raw,
+    executed,
     execAsync: async (sql) => void raw.exec(sql),
     async getFirstAsync(sql) {
       const [{ columns, values }] = raw.exec(sql);
@@ -27,6 +29,7 @@ export async function openTestSqlite(bytes) {
       return {
         async executeForRawResultAsync(params) {
           const rows = [];
+          executed.push(sql);
           statement.bind(params);
           while (statement.step()) rows.push(statement.get());
           return { getAllAsync: async () => rows };

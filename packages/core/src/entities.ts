@@ -23,6 +23,9 @@ export interface ClassRoom extends Roster {
   createdAt: string;
 }
 
+/** What the class editor sets. */
+export type ClassFields = Omit<ClassRoom, "id" | "order" | "archived" | "createdAt">;
+
 export interface Subject {
   id: string;
   classId: string;

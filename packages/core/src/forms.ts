@@ -1,22 +1,15 @@
 import { array, lazy, number, object, string } from "yup";
 import { countDays, type DayRange } from "./days";
-import { MAX_CLASS_NAME, MAX_EXPORT_DAYS, MAX_STUDENTS, MAX_SUBJECT_NAME } from "./limits";
-import { findClash, tidyName, visibleLength } from "./names";
+import type { ListedKind } from "./entities";
+import { MAX_EXPORT_DAYS, MAX_STUDENTS } from "./limits";
+import { nameProblem, tidyName } from "./names";
 import { countActive, parseStudentCount } from "./roster";
 
-const NAME_LIMITS = { class: MAX_CLASS_NAME, subject: MAX_SUBJECT_NAME };
-
-/** The rule for a name, in a form and on the wire. Only forms pass names that are `taken`. */
-export const nameRule = (kind: keyof typeof NAME_LIMITS, taken: readonly string[] = []) =>
+export const nameRule = (kind: ListedKind, taken: readonly string[] = []) =>
   string().test((typed = "", { createError }) => {
-    const refuse = (text: string) => createError({ message: () => text });
-    const length = visibleLength(typed);
-    const limit = NAME_LIMITS[kind];
-    if (length === 0) return refuse(`Enter a ${kind} name.`);
-    if (length > limit)
-      return refuse(`A ${kind} name has at most ${limit} characters. This has ${length}.`);
-    const clash = findClash(typed, taken);
-    return clash === undefined || refuse(`There is already a ${kind} called “${clash}”.`);
+    const problem = nameProblem(kind, typed, taken);
+    // As a function, the message is not read as a template.
+    return problem === null || createError({ message: () => problem });
   });
 
 export const classForm = (takenNames: readonly string[]) =>

@@ -1,4 +1,8 @@
 import { countGraphemes } from "unicode-segmenter/grapheme";
+import type { ListedKind } from "./entities";
+import { MAX_CLASS_NAME, MAX_SUBJECT_NAME } from "./limits";
+
+const NAME_LIMITS = { class: MAX_CLASS_NAME, subject: MAX_SUBJECT_NAME };
 
 /** What pasting drags along unseen: zero-width spaces, direction overrides, half characters. */
 const STRAY = /[\u200b\u2060\ufeff\u202a-\u202e\u2066-\u2069]/g;
@@ -36,4 +40,23 @@ export function findClash(name: string, taken: readonly string[]): string | unde
 export function freshNames(names: readonly string[], taken: readonly string[]): string[] {
   const seen = new Set(taken.map(nameKey));
   return names.filter((name) => !seen.has(nameKey(name)) && seen.add(nameKey(name)));
+}
+
+/** What is wrong with a name, in a form or on the wire. Only forms pass names that are `taken`. */
+export function nameProblem(kind: ListedKind, typed: string, taken: readonly string[] = []) {
+  const length = visibleLength(typed);
+  const limit = NAME_LIMITS[kind];
+  if (length === 0) return `Enter a ${kind} name.`;
+  if (length > limit) return `A ${kind} name has at most ${limit} characters. This has ${length}.`;
+  const clash = findClash(typed, taken);
+  return clash === undefined ? null : `There is already a ${kind} called “${clash}”.`;
+}
+
+/** Each name that stands in `names` more than once. */
+export function repeatedNames(names: readonly string[]): string[] {
+  const keys = names.map(nameKey);
+  return freshNames(
+    names.filter((_, index) => keys.lastIndexOf(keys[index]!) > index),
+    [],
+  );
 }

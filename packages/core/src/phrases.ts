@@ -1,5 +1,5 @@
 import type { Roster } from "./roster";
-import type { Seats, SeatState } from "./seats";
+import { differingSeats, stateAt, type Seats, type SeatState } from "./seats";
 import { tally } from "./tally";
 
 export const STATE_WORDS: Record<SeatState, string> = {
@@ -13,22 +13,47 @@ export const STATE_WORDS: Record<SeatState, string> = {
 export const counted = (count: number, noun: string, plural = `${noun}s`) =>
   `${count} ${count === 1 ? noun : plural}`;
 
+export const capitalise = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
 /** Joins the parts that are present with middle dots. */
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(" · ");
 
-/** "seat 4", or "seats 4, 7, 26–30" from ascending numbers. */
-export function nameSeats(numbers: readonly number[]): string {
+/** The scripts that run right to left, with their digits, and the mark that does. */
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc\ud802\ud803\ud83a\ud83b]/;
+
+/**
+ * A name as part of shown text, where it must not turn the words and numbers around it. The leading
+ * mark keeps a sentence that starts with the name running left to right.
+ */
+export const isolate = (name: string) =>
+  RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name;
+
+/** "7B · Math" */
+export const titleOf = (...names: string[]) => dotted(...names.map(isolate));
+
+/** "7B, 8A" */
+export const listNames = (names: readonly string[]) => names.map(isolate).join(", ");
+
+/** Ascending numbers in groups of consecutive ones. */
+export function runsOf(numbers: readonly number[]): number[][] {
   const runs: number[][] = [];
   for (const seat of numbers) {
     if (runs.at(-1)?.at(-1) === seat - 1) runs.at(-1)!.push(seat);
     else runs.push([seat]);
   }
-  const list = runs.flatMap((run) =>
-    run.length > 2 ? `${run[0]}–${run.at(-1)}` : run.map(String),
-  );
-  return `${numbers.length === 1 ? "seat" : "seats"} ${list.join(", ")}`;
+  return runs;
 }
+
+/** "4, 7, 26–30" from ascending numbers. */
+export const listSeats = (numbers: readonly number[]) =>
+  runsOf(numbers)
+    .flatMap((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run.map(String)))
+    .join(", ");
+
+/** "seat 4", or "seats 4, 7, 26–30". */
+export const nameSeats = (numbers: readonly number[]) =>
+  `${numbers.length === 1 ? "seat" : "seats"} ${listSeats(numbers)}`;
 
 /** "30 students · 2 vacant" */
 export const describeRoster = ({ studentCount, vacantSeats }: Roster) =>
@@ -50,4 +75,25 @@ export function describeRest(seats: Seats): string {
     (status) => counts[status] > 0 && `${counts[status]} ${STATE_WORDS[status]}`,
   );
   return dotted(...parts) || "Everyone submitted";
+}
+
+/** A phrase for each way in which seats differ, such as from "seats 4, 7", "late" and "submitted". */
+export function listChanges(
+  before: Seats,
+  after: Seats,
+  phrase: (seats: string, from: string, to: string) => string,
+): string[] {
+  const groups = new Map<string, { from: SeatState; to: SeatState; seats: number[] }>();
+  for (const seat of differingSeats(before, after)) {
+    const from = stateAt(before, seat);
+    const to = stateAt(after, seat);
+    const group = groups.get(from + to) ?? { from, to, seats: [] };
+    group.seats.push(seat);
+    groups.set(from + to, group);
+  }
+  return [...groups.values()].map(({ from, to, seats }) => {
+    const wordsFor = (state: SeatState, side: Seats) =>
+      seats[0]! > side.length ? "no seat" : STATE_WORDS[state];
+    return phrase(nameSeats(seats), wordsFor(from, before), wordsFor(to, after));
+  });
 }

@@ -49,17 +49,19 @@ export const rosterOf = (seats: Seats): Roster => ({
 /** The same roster, with every mark taken off. */
 export const unmarked = (seats: Seats): Seats => seats.replace(/[^v]/g, "n");
 
+/** A seat past the end counts as vacant. */
+export const stateAt = (seats: Seats, seat: number) => STATE_BY_LETTER[seats[seat - 1] ?? "v"]!;
+
 /** Whether a student sat there: the seat exists and is not vacant. */
-export const isOccupied = (seats: Seats, seat: number) => (seats[seat - 1] ?? "v") !== "v";
+export const isOccupied = (seats: Seats, seat: number) => stateAt(seats, seat) !== "vacant";
+
+/** A seat where no student sat stays as it is. */
+export const withStatus = (seats: Seats, seat: number, status: Status): Seats =>
+  isOccupied(seats, seat) ? seats.slice(0, seat - 1) + status[0] + seats.slice(seat) : seats;
 
 export function stepSeat(seats: Seats, seat: number, direction: 1 | -1): Seats {
-  return packSeats(
-    seatStates(seats).map((state, index) =>
-      index === seat - 1 && state !== "vacant"
-        ? STATUSES.at((STATUSES.indexOf(state) + direction) % STATUSES.length)!
-        : state,
-    ),
-  );
+  const position = STATUSES.findIndex((status) => status === stateAt(seats, seat));
+  return withStatus(seats, seat, STATUSES.at((position + direction) % STATUSES.length)!);
 }
 
 /** Late and excused seats keep their marks. */

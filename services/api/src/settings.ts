@@ -1,4 +1,4 @@
-import { textRule } from "@desktally/core/rules";
+import { textRule } from "@desktally/core/text-schemas";
 import { boolean, number, object, string } from "yup";
 
 const BAD_PORT = "PORT must be a whole number from 0 to 65535";

@@ -1,19 +1,35 @@
 import type { RelayFrame } from "@desktally/core/pairing/frames";
-import type { HeldItem } from "@desktally/core/sync/merge";
+import type { Kind } from "@desktally/core/entities";
+import type { Totals } from "@desktally/core/sync/checksum";
+import type { StoredItem } from "@desktally/core/sync/merge";
 
-export interface Stamped {
+export interface Change {
   /** The server's own time for the change: unique in the account, and rising in commit order. */
-  stamp: number;
-  item: HeldItem;
+  cursor: number;
+  item: StoredItem;
 }
 
 /** An account that no other push can touch until the work on it ends. */
 export interface LockedAccount {
-  lastStamp: number;
-  itemCount: number;
-  find(ids: string[]): Promise<HeldItem[]>;
-  /** Stores `changes`, `added` of them new, then removes the children of `deletedParents`. */
-  write(changes: Stamped[], added: number, deletedParents: string[]): Promise<void>;
+  lastCursor: number;
+  totals: Totals;
+  find(ids: string[]): Promise<StoredItem[]>;
+  /** The subjects and records under any of these classes and subjects. */
+  childrenOf(ids: string[]): Promise<StoredItem[]>;
+  write(changes: Change[], removedIds: string[], totals: Totals): Promise<void>;
+}
+
+export interface PageRequest {
+  since: number;
+  limit: number;
+  kind?: Kind;
+}
+
+/** The changes and the totals are of one moment. */
+export interface Page {
+  changes: Change[];
+  more: boolean;
+  totals: Totals;
 }
 
 export interface SyncStore {
@@ -22,7 +38,8 @@ export interface SyncStore {
   eraseAccount(id: string): Promise<void>;
   /** Resolves to undefined if the account is gone. */
   lockAccount<T>(id: string, work: (account: LockedAccount) => Promise<T>): Promise<T | undefined>;
-  changesSince(accountId: string, stamp: number, limit: number): Promise<Stamped[]>;
+  /** Resolves to undefined if the account is gone. */
+  readPage(accountId: string, request: PageRequest): Promise<Page | undefined>;
 }
 
 /** A helper session, as far as the relay knows it. */

@@ -1,41 +1,48 @@
 import { KINDS } from "@desktally/core/entities";
-import { parentIds, type Item } from "@desktally/core/sync/items";
-import { dropContent, TABLES } from "../contents";
+import { isListed, type Item } from "@desktally/core/sync/items";
+import { lineageOf } from "@desktally/core/sync/lineage";
+import { dropContent, TABLES, withContents, type Version } from "../contents";
 import type { Db } from "../database";
-import { findRows, putRows } from "../rows";
+import { putRows } from "../rows";
 import { versions } from "../schema";
-import { noteLostRecords } from "./notices";
+import { noteLoss } from "./notices";
+import { hearOfOverruling } from "./overruling";
 
-/** Takes the server's versions as this device's own, except under a class or subject that it has deleted. */
-export async function adoptItems(db: Db, offered: Item[]) {
-  const lineOf = (item: Item) =>
-    item.content ? [...parentIds(item), ...(item.kind === "record" ? [] : [item.id])] : [];
-  const known = await findRows(db, versions, [...new Set(offered.flatMap(lineOf))]);
-  const items = offered.filter((item) => !lineOf(item).some((id) => known.get(id)?.deleted));
+function copyOf(item: Item, ours: Version | undefined): Version {
+  const { id, kind, updatedAt } = item;
+  return {
+    ...lineageOf(item),
+    id,
+    kind,
+    deleted: !item.content,
+    baseUpdatedAt: updatedAt,
+    madeHere: ours?.updatedAt === updatedAt && ours.madeHere,
+    serverUpdatedAt: updatedAt,
+    syncState: "synced",
+    waitingSince: null,
+  };
+}
+
+/** Takes the server's versions in place of this device's, which are in `own`. */
+export async function adoptItems(db: Db, items: Item[], own: Map<string, Version>) {
+  const byId = new Map(items.map((item) => [item.id, item]));
+  const replaced = items.flatMap(({ id }) => own.get(id) ?? []);
+  for (const ours of await withContents(db, replaced)) {
+    const theirs = byId.get(ours.id)!;
+    await noteLoss(db, ours, theirs);
+    if (isListed(theirs)) await hearOfOverruling(db, ours, theirs);
+  }
 
   for (const kind of KINDS) {
-    await putRows(
-      db,
-      TABLES[kind],
-      items.flatMap((item) => (item.kind === kind && item.content) || []),
-    );
+    const contents = items.flatMap((item) => (item.kind === kind && item.content) || []);
+    await putRows(db, TABLES[kind], contents);
   }
   await putRows(
     db,
     versions,
-    items.map(({ id, kind, updatedAt, content }) => ({
-      id,
-      kind,
-      deleted: !content,
-      updatedAt,
-      baseUpdatedAt: updatedAt,
-      superseded: [],
-      syncState: "synced" as const,
-    })),
+    items.map((item) => copyOf(item, own.get(item.id))),
   );
   for (const { kind, id, content } of items) {
-    if (content) continue;
-    if (kind !== "record") await noteLostRecords(db, kind, id);
-    await dropContent(db, kind, id);
+    if (!content) await dropContent(db, kind, id);
   }
 }

@@ -1,44 +1,50 @@
-import { KINDS } from "@desktally/core/entities";
-import type { Item } from "@desktally/core/sync/items";
-import { and, count, eq, inArray } from "drizzle-orm";
-import { TABLES } from "../contents";
+import { and, count, eq, inArray, min, type SQL } from "drizzle-orm";
+import { withContents, type Version } from "../contents";
 import type { Db } from "../database";
 import { findRows } from "../rows";
 import { versions } from "../schema";
-import { getSetting, putSettings } from "../settings";
 
 export const isUnsynced = inArray(versions.syncState, ["pending", "error"]);
 
-/** Ids, parents first and then oldest first, so that a restore shows classes before their records. */
+/** A restore then shows classes before their records, and a class is deleted after what was in it. */
+function sendingRank({ kind, deleted }: Pick<Version, "kind" | "deleted">) {
+  if (kind === "record") return 0;
+  const distance = kind === "class" ? 2 : 1;
+  return deleted ? distance : -distance;
+}
+
+/** Ids in the order to send them. */
 export async function listUnsynced(db: Db) {
   const rows = await db
-    .select({ id: versions.id, kind: versions.kind })
+    .select({ id: versions.id, kind: versions.kind, deleted: versions.deleted })
     .from(versions)
     .where(isUnsynced)
     .orderBy(versions.updatedAt);
-  return KINDS.flatMap((kind) => rows.filter((row) => row.kind === kind).map(({ id }) => id));
+  return rows.sort((a, b) => sendingRank(a) - sendingRank(b)).map(({ id }) => id);
 }
 
-export async function countUnsynced(db: Db) {
-  const [row] = await db.select({ total: count() }).from(versions).where(isUnsynced);
-  return row!.total;
+export async function summariseUnsynced(db: Db) {
+  const [row] = await db
+    .select({ waiting: count(), waitingSince: min(versions.waitingSince) })
+    .from(versions)
+    .where(isUnsynced);
+  return row!;
 }
 
 export async function loadUnsynced(db: Db, ids: string[]) {
-  const rows = [...(await findRows(db, versions, ids)).values()];
-  const items: Item[] = [];
-  for (const kind of KINDS) {
-    const waiting = rows.filter((row) => row.kind === kind && row.syncState !== "synced");
-    const contents = await findRows(
-      db,
-      TABLES[kind],
-      waiting.map(({ id }) => id),
-    );
-    for (const { id, updatedAt, baseUpdatedAt } of waiting) {
-      items.push({ kind, id, updatedAt, baseUpdatedAt, content: contents.get(id) ?? null } as Item);
-    }
-  }
-  return items;
+  const rows = await findRows(db, versions, ids);
+  const waiting = ids
+    .flatMap((id) => rows.get(id) ?? [])
+    .filter((row) => row.syncState !== "synced");
+  return withContents(db, waiting);
+}
+
+/** Offers the server once more the synced versions that `which` matches, or all of them. */
+export async function sendAgain(db: Db, which?: SQL) {
+  await db
+    .update(versions)
+    .set({ syncState: "pending", waitingSince: Date.now() })
+    .where(and(eq(versions.syncState, "synced"), which));
 }
 
 export async function markFailed(db: Db) {
@@ -48,11 +54,4 @@ export async function markFailed(db: Db) {
 export async function hasSyncedRecord(db: Db) {
   const synced = and(eq(versions.syncState, "synced"), eq(versions.kind, "record"));
   return (await db.select({ id: versions.id }).from(versions).where(synced).limit(1)).length > 0;
-}
-
-/** Makes everything wait to be sent to `account`, and fetched from it. */
-export async function startOver(db: Db, account: string | null) {
-  const same = account === (await getSetting(db, "account"));
-  await db.update(versions).set({ syncState: "pending", baseUpdatedAt: same ? undefined : null });
-  await putSettings(db, { account, cursor: null, lastSyncAt: null });
 }

@@ -1,32 +1,57 @@
-import { isFinal } from "@desktally/core/sync/items";
-import { fromWire, type PullResult } from "@desktally/core/sync/wire";
+import type { Item } from "@desktally/core/sync/items";
+import { supersedes } from "@desktally/core/sync/lineage";
+import type { PullResult } from "@desktally/core/sync/wire";
+import type { Version } from "../contents";
 import type { Db } from "../database";
 import { findRows, putRows } from "../rows";
 import { versions } from "../schema";
-import { putSettings } from "../settings";
+import { getSetting, putSettings } from "../settings";
 import { adoptItems } from "./adopt";
+import { keepAgainst } from "./overruling";
+import { beginRestore, finishRestore, matchesServer } from "./restore";
 
-export async function storePulledPage(db: Db, page: PullResult, clockOffset: number) {
-  const items = page.records.map(fromWire);
-  const held = await findRows(
+/** This device's version, once it knows that the server holds `theirs` and does not take it. */
+function beside(own: Version, theirs: Item): Version {
+  const version = { ...own, serverUpdatedAt: theirs.updatedAt };
+  if (own.syncState !== "synced") return version;
+  if (own.updatedAt === theirs.updatedAt)
+    return { ...version, seen: theirs.seen, outranked: theirs.outranked };
+  // The server knows nothing of this version, as after a restore. The next push settles the two.
+  return { ...version, syncState: "pending", waitingSince: Date.now() };
+}
+
+/** Resolves to the number of items that it took. */
+async function takeNewer(db: Db, items: Item[], own: Map<string, Version>) {
+  const newer: Item[] = [];
+  const kept: Version[] = [];
+  for (const item of items) {
+    const ours = own.get(item.id);
+    if (!ours || supersedes(item, ours)) newer.push(item);
+    else kept.push(beside(ours, item));
+  }
+  await putRows(db, versions, kept);
+  await adoptItems(db, newer, own);
+  return newer.length;
+}
+
+/** Stores a page's items with its cursor. Resolves to whether a class, subject or record changed. */
+export async function storePulledPage(db: Db, items: Item[], { next, more, totals }: PullResult) {
+  const ordinary = items.filter(({ kind, content }) => content || kind === "record");
+  const own = await findRows(
     db,
     versions,
     items.map(({ id }) => id),
   );
-  const newer = [];
+  const taken = await takeNewer(db, ordinary, own);
+  // These come last, since what they would take depends on all that happened before them.
   for (const item of items) {
-    const own = held.get(item.id);
-    // An edit that still waits is left for the next push, where the server settles it.
-    if (own && own.syncState !== "synced") continue;
-    if (!own || isFinal(item) || item.updatedAt > own.updatedAt) newer.push(item);
-    // Only a server restored from a backup can be behind, and it gets this version again.
-    else if (item.updatedAt < own.updatedAt)
-      await putRows(db, versions, [{ ...own, syncState: "pending" }]);
+    if (item.content || item.kind === "record") continue;
+    if (!(await keepAgainst(db, item.kind, item))) await adoptItems(db, [item], own);
   }
-  await adoptItems(db, newer);
-  await putSettings(db, {
-    cursor: page.next,
-    clockOffset,
-    ...(!page.more && { lastSyncAt: Date.now() }),
-  });
+
+  await putSettings(db, { cursor: next });
+  if (more) await putSettings(db, { restoring: true });
+  else if (!totals || !(await matchesServer(db, totals))) await beginRestore(db);
+  else if (await getSetting(db, "restoring")) await finishRestore(db);
+  return taken > 0 || ordinary.length < items.length;
 }

@@ -1,71 +1,72 @@
-import { MAX_AHEAD_MS, stampAfter } from "@desktally/core/sync/clock";
-import { isFinal, type Item } from "@desktally/core/sync/items";
+import { unchangedEditTimes } from "@desktally/core/sync/fields";
+import { isListed, isParentTombstone, type Item } from "@desktally/core/sync/items";
+import { versionAfter } from "@desktally/core/sync/lineage";
 import { fromWire, type PushResult } from "@desktally/core/sync/wire";
+import { dropContent, type OwnItem, type Version } from "../contents";
 import type { Db } from "../database";
 import { findRows, putRows } from "../rows";
 import { versions } from "../schema";
-import { putSettings } from "../settings";
 import { adoptItems } from "./adopt";
-import { noteConflict } from "./notices";
+import { noteWin } from "./notices";
+import { beginRestore } from "./restore";
 
-type Version = typeof versions.$inferSelect;
+/** An edit that the server found ahead of its clock, dated anew. */
+const redated = (item: OwnItem, now: number): Version => ({
+  ...item,
+  ...versionAfter([item], now),
+  ...(isParentTombstone(item) && { seen: item.seen, outranked: item.outranked }),
+  ...(isListed(item) && { editedAt: unchangedEditTimes(item) }),
+});
 
-/** Dates an edit anew after the server found it ahead, still later than any version the server may hold. */
-function restamped(version: Version, serverNow: number): Version {
-  const superseded = version.superseded.filter((time) => time <= serverNow + MAX_AHEAD_MS);
-  const updatedAt = stampAfter(serverNow, Math.max(version.baseUpdatedAt ?? 0, ...superseded));
-  return { ...version, superseded, updatedAt };
+function accepted(own: Version, sent: Item): Version {
+  const version = { ...own, baseUpdatedAt: sent.updatedAt, serverUpdatedAt: sent.updatedAt };
+  if (own.updatedAt !== sent.updatedAt) return version;
+  return { ...version, syncState: "synced", waitingSince: null };
 }
 
-/** Follows the server's verdict on each `sent` item. One that was edited again meanwhile stays pending. */
-export async function storePushResult(
-  db: Db,
-  sent: Item[],
-  result: PushResult,
-  clockOffset: number,
-) {
-  const held = await findRows(
+/**
+ * Follows the server's verdict on each `sent` item. One that was edited again meanwhile stays pending.
+ * Resolves to whether a class, subject or record changed.
+ */
+export async function storePushResult(db: Db, sent: OwnItem[], result: PushResult) {
+  const own = await findRows(
     db,
     versions,
     sent.map(({ id }) => id),
   );
   const changed: Version[] = [];
-  const theirs = new Map<string, Item>();
+  const theirs: Item[] = [];
+  const deletedParents: Item[] = [];
 
-  for (const item of sent) {
-    const own = held.get(item.id);
-    if (!own) continue;
-    const unchanged = own.updatedAt === item.updatedAt;
-    const rejected = result.rejected.find(({ id }) => id === item.id);
+  for (const [index, item] of sent.entries()) {
+    const ours = own.get(item.id);
     const overwritten = result.overwritten.find(({ id }) => id === item.id);
+    const rival = overwritten && fromWire(overwritten.item);
+    if (!ours) continue;
 
     if (result.accepted.includes(item.id)) {
-      changed.push({
-        ...own,
-        baseUpdatedAt: item.updatedAt,
-        superseded: [],
-        syncState: unchanged ? "synced" : "pending",
-      });
-    } else if (rejected && unchanged) {
-      changed.push(
-        rejected.clockAhead
-          ? restamped(own, Date.parse(result.serverTime))
-          : { ...own, syncState: "error" },
-      );
+      changed.push(accepted(ours, item));
+      if (rival) await noteWin(db, item, rival);
+      if (isParentTombstone(item)) deletedParents.push(item);
+      continue;
     }
+    if (ours.updatedAt !== item.updatedAt) continue;
 
-    if (!overwritten) continue;
-    const rival = fromWire(overwritten.item);
-    const lost = overwritten.kept === "server";
-    if (lost && !unchanged && !isFinal(rival)) continue;
-    if (lost) theirs.set(rival.id, rival);
-    // A parent's tombstone has a notice of its own, and this device's earlier version is no rival.
-    if (overwritten.conflict && rival.id === item.id && !own.superseded.includes(rival.updatedAt)) {
-      await noteConflict(db, item, rival, overwritten.kept);
+    if (rival) {
+      // A parent's tombstone is left to the pull, which brings it with what it had seen.
+      if (!isParentTombstone(rival)) theirs.push(rival);
+    } else if (result.rejected.some(({ id, clockAhead }) => id === item.id && clockAhead)) {
+      changed.push(redated(item, Date.parse(result.serverTime) + index));
+    } else {
+      changed.push({ ...ours, syncState: "error" });
     }
   }
 
   await putRows(db, versions, changed);
-  await adoptItems(db, [...theirs.values()]);
-  await putSettings(db, { clockOffset });
+  await adoptItems(db, theirs, own);
+  // A restored server may have sent children since the parent was deleted here.
+  for (const { kind, id } of deletedParents) await dropContent(db, kind, id);
+  // What was in a class or subject that comes back has to be fetched again.
+  if (theirs.some((item) => isListed(item) && own.get(item.id)?.deleted)) await beginRestore(db);
+  return theirs.length > 0 || deletedParents.length > 0;
 }

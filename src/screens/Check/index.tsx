@@ -1,27 +1,21 @@
 import { Header } from "@desktally/ui/Header";
 import { Screen } from "@desktally/ui/Screen";
-import { useLoad } from "@desktally/ui/useLoad";
-import { useCallback } from "react";
 import { Deleted } from "../../components/Deleted";
-import { Unread } from "../../components/Unread";
-import { usePlace } from "../../hooks/useClasses";
-import { useTeacher } from "../../hooks/useTeacher";
-import { openCheck } from "../../state/check";
+import { LoadingOrFailed } from "../../components/LoadingOrFailed";
+import { useOpenCheck } from "../../hooks/queries";
+import { useSlotDetails } from "../../hooks/useClasses";
 import type { RouteProps } from "../../types/routes";
-import { CheckSheet } from "./components/CheckSheet";
+import { OpenedCheck } from "./components/OpenedCheck";
 
 export function Check({ navigation, route: { params: slot } }: RouteProps<"Check">) {
-  const { database, markbook } = useTeacher();
-  const place = usePlace(slot);
-  const opening = useLoad(
-    useCallback(() => openCheck(database, markbook, slot), [database, markbook, slot]),
-  );
+  const details = useSlotDetails(slot);
+  const opening = useOpenCheck(slot);
 
-  if (!place) return <Deleted what="class or subject" />;
-  if (opening.data) return <CheckSheet check={opening.data} place={place} date={slot.date} />;
+  if (!details) return <Deleted what="class or subject" />;
+  if (opening.data) return <OpenedCheck check={opening.data} details={details} date={slot.date} />;
   return (
-    <Screen header={<Header title={place.title} onBack={navigation.goBack} />}>
-      <Unread reading={opening} />
+    <Screen header={<Header title={details.title} onBack={navigation.goBack} />}>
+      <LoadingOrFailed query={opening} />
     </Screen>
   );
 }

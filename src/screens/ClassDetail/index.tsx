@@ -11,7 +11,7 @@ import { DayStepper } from "../../components/DayStepper";
 import { Deleted } from "../../components/Deleted";
 import { useSubjectSheet } from "../../components/SubjectSheet";
 import { useClass } from "../../hooks/useClasses";
-import { useToday } from "../../hooks/useTeacher";
+import { useToday } from "../../hooks/useServices";
 import type { RouteProps } from "../../types/routes";
 import { ArchivedClass } from "./components/ArchivedClass";
 import { Subjects } from "./components/Subjects";
@@ -82,11 +82,7 @@ export function ClassDetail({ navigation, route }: RouteProps<"ClassDetail">) {
         </>
       }
     >
-      <DayStepper
-        label="Date"
-        value={date}
-        onChange={(day) => setOtherDay(day === today ? null : day)}
-      />
+      <DayStepper value={date} onChange={(day) => setOtherDay(day === today ? null : day)} />
       <Subjects classId={classId} date={date} chosenId={chosen?.id} onChoose={setChosenId} />
     </Screen>
   );

@@ -8,44 +8,35 @@ import { IconButton } from "@desktally/ui/IconButton";
 import { Inline } from "@desktally/ui/Layout";
 import { Screen } from "@desktally/ui/Screen";
 import { useOverlays } from "@desktally/ui/useOverlays";
-import { useCallback } from "react";
 import { useRecoveryKeySheet } from "../../components/RecoveryKeySheet";
 import { ReorderList } from "../../components/ReorderList";
-import { Unread } from "../../components/Unread";
-import type { Db } from "../../db/database";
-import { listDrafts } from "../../db/drafts";
-import { listRecords } from "../../db/records";
+import { LoadingOrFailed } from "../../components/LoadingOrFailed";
+import { RestoreBanner } from "../../components/RestoreBanner";
+import { useDraftSlots, useRecords } from "../../hooks/queries";
 import { useClasses } from "../../hooks/useClasses";
-import { useRead } from "../../hooks/useRead";
-import { useTeacher, useToday } from "../../hooks/useTeacher";
+import { useServices, useToday } from "../../hooks/useServices";
 import type { RouteProps } from "../../types/routes";
 import { ClassCard } from "./components/ClassCard";
 import { SessionNews } from "./components/SessionNews";
-import { KeyAdvice, SyncNews } from "./components/SyncNews";
+import { SyncAdvice } from "./components/SyncAdvice";
+import { SyncNotices } from "./components/SyncNotices";
 import { UnfinishedCheck } from "./components/UnfinishedCheck";
 
 export function Classes({ navigation }: RouteProps<"Classes">) {
   const today = useToday();
   const { sheet } = useOverlays();
-  const { sync, pairing } = useTeacher();
+  const { sync, pairing } = useServices();
   const askForKey = useRecoveryKeySheet();
   const all = useClasses();
-  const reading = useRead(
-    useCallback(
-      async (db: Db) => ({
-        records: await listRecords(db, { range: { start: today, end: today } }),
-        drafts: await listDrafts(db),
-      }),
-      [today],
-    ),
-  );
+  const reading = useRecords({ range: { start: today, end: today } });
+  const drafts = useDraftSlots().data;
 
   const classes = all.classes.filter(isActive);
   const archived = all.classes.length - classes.length;
   const due = all.subjects.filter(
     (subject) => isActive(subject) && classes.some(({ id }) => id === subject.classId),
   );
-  const saved = new Map(reading.data?.records.map((record) => [record.subjectId, record.seats]));
+  const saved = new Map(reading.data?.map((record) => [record.subjectId, record.seats]));
   const checked = due.filter(({ id }) => saved.has(id)).length;
   const subtitle = dotted(
     formatDay(today, "heading"),
@@ -77,10 +68,15 @@ export function Classes({ navigation }: RouteProps<"Classes">) {
         />
       }
     >
-      <SyncNews />
-      <KeyAdvice />
+      {sync && (
+        <>
+          <RestoreBanner />
+          <SyncAdvice sync={sync} />
+          <SyncNotices sync={sync} />
+        </>
+      )}
       {pairing && <SessionNews pairing={pairing} />}
-      {reading.data?.drafts.map((draft) => (
+      {drafts?.map((draft) => (
         <UnfinishedCheck key={draft.id} draft={draft} />
       ))}
       {classes.length === 0 ? (
@@ -108,7 +104,7 @@ export function Classes({ navigation }: RouteProps<"Classes">) {
           />
         ))
       ) : (
-        <Unread reading={reading} />
+        <LoadingOrFailed query={reading} />
       )}
       <Inline wrap>
         {classes.length > 1 && (

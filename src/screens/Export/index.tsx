@@ -6,8 +6,9 @@ import { Labelled } from "@desktally/ui/Labelled";
 import { Screen } from "@desktally/ui/Screen";
 import { Text } from "@desktally/ui/Text";
 import { ClassChoice } from "../../components/ClassChoice";
-import { DayStepper } from "../../components/DayStepper";
+import { MonthStepper, RangeEndStepper } from "../../components/DayStepper";
 import { Deleted } from "../../components/Deleted";
+import { RestoreBanner } from "../../components/RestoreBanner";
 import { SubjectChoices } from "../../components/SubjectChoices";
 import { useClass, useClasses } from "../../hooks/useClasses";
 import type { RouteProps } from "../../types/routes";
@@ -56,16 +57,17 @@ export function Export({ navigation, route }: RouteProps<"Export">) {
         </>
       }
     >
+      <RestoreBanner />
       <Segmented label="Period" options={MODES} {...bind("mode")} />
       {values.mode === "month" ? (
-        <DayStepper label="Month" {...bind("month")} />
+        <MonthStepper {...bind("month")} />
       ) : (
         <>
           <Labelled label="Start date">
-            <DayStepper label="Start date" {...bind("start")} />
+            <RangeEndStepper label="Start date" {...bind("start")} />
           </Labelled>
           <Labelled label="End date" error={form.errors.end}>
-            <DayStepper label="End date" {...bind("end")} />
+            <RangeEndStepper label="End date" {...bind("end")} />
           </Labelled>
         </>
       )}

@@ -3,14 +3,14 @@ import { Empty } from "@desktally/ui/Empty";
 import { Header } from "@desktally/ui/Header";
 import { Screen } from "@desktally/ui/Screen";
 import { useState } from "react";
-import { useHelperSession, useTeacher } from "../../hooks/useTeacher";
+import { useHelperSession, useServices } from "../../hooks/useServices";
 import { isLive } from "../../state/session";
 import type { RouteProps } from "../../types/routes";
 import { LiveSession } from "./components/LiveSession";
 import { SessionSetup } from "./components/SessionSetup";
 
 export function HelperSession({ navigation, route }: RouteProps<"HelperSession">) {
-  const { pairing } = useTeacher();
+  const { pairing } = useServices();
   const session = useHelperSession();
   // A session that had ended before this screen opened is no news.
   const [bygone] = useState(session && !isLive(session) ? session.id : null);

@@ -3,16 +3,15 @@ import { Chip } from "@desktally/ui/Chip";
 import { Empty } from "@desktally/ui/Empty";
 import { Header } from "@desktally/ui/Header";
 import { bodyLayout, Screen } from "@desktally/ui/Screen";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
-import { DayStepper } from "../../components/DayStepper";
+import { MonthStepper } from "../../components/DayStepper";
 import { Deleted } from "../../components/Deleted";
 import { SubjectChoices } from "../../components/SubjectChoices";
-import { Unread } from "../../components/Unread";
-import type { Db } from "../../db/database";
-import { listRecords } from "../../db/records";
+import { LoadingOrFailed } from "../../components/LoadingOrFailed";
+import { RestoreBanner } from "../../components/RestoreBanner";
+import { useRecords, useRecordSyncStates } from "../../hooks/queries";
 import { useClass } from "../../hooks/useClasses";
-import { useRead } from "../../hooks/useRead";
 import type { RouteProps } from "../../types/routes";
 import { RecordCard } from "./components/RecordCard";
 
@@ -23,12 +22,9 @@ export function History({ navigation, route: { params } }: RouteProps<"History">
   const [chosenId, setChosenId] = useState<string | null>(null);
   const names = new Map(subjects.map(({ id, name }) => [id, name]));
   const subjectId = subjects.find(({ id }) => id === chosenId)?.id ?? null;
-  const reading = useRead(
-    useCallback(
-      (db: Db) => listRecords(db, { classId, subjectId, range: monthAround(month) }),
-      [classId, subjectId, month],
-    ),
-  );
+  const filter = { classId, subjectId, range: monthAround(month) };
+  const reading = useRecords(filter);
+  const syncStates = useRecordSyncStates(filter).data;
   if (!classRoom) return <Deleted what="class" />;
 
   return (
@@ -50,7 +46,8 @@ export function History({ navigation, route: { params } }: RouteProps<"History">
       }
     >
       <View style={styles.filters}>
-        <DayStepper label="Month" value={month} onChange={setMonth} />
+        <RestoreBanner />
+        <MonthStepper value={month} onChange={setMonth} />
         {subjects.length > 1 && (
           <SubjectChoices
             withAll
@@ -67,7 +64,11 @@ export function History({ navigation, route: { params } }: RouteProps<"History">
         windowSize={5}
         contentContainerStyle={bodyLayout}
         renderItem={({ item }) => (
-          <RecordCard record={item} subjectName={names.get(item.subjectId) ?? ""} />
+          <RecordCard
+            record={item}
+            syncState={syncStates?.[item.id] ?? "synced"}
+            subjectName={names.get(item.subjectId) ?? ""}
+          />
         )}
         ListEmptyComponent={
           reading.data ? (
@@ -77,7 +78,7 @@ export function History({ navigation, route: { params } }: RouteProps<"History">
               line="Save a check, or look in another month."
             />
           ) : (
-            <Unread reading={reading} />
+            <LoadingOrFailed query={reading} />
           )
         }
       />

@@ -3,30 +3,24 @@ import { Button } from "@desktally/ui/Button";
 import { Empty } from "@desktally/ui/Empty";
 import { Header } from "@desktally/ui/Header";
 import { Screen } from "@desktally/ui/Screen";
-import { useLoad } from "@desktally/ui/useLoad";
 import { useOverlays } from "@desktally/ui/useOverlays";
-import { useCallback, useState } from "react";
-import { Unread } from "../../components/Unread";
-import { findRecord } from "../../db/records";
+import { useState } from "react";
+import { LoadingOrFailed } from "../../components/LoadingOrFailed";
+import { useRecords } from "../../hooks/queries";
 import { useAttempt } from "../../hooks/useAttempt";
-import { usePlace } from "../../hooks/useClasses";
-import { useTeacher } from "../../hooks/useTeacher";
+import { useSlotDetails } from "../../hooks/useClasses";
+import { useServices } from "../../hooks/useServices";
 import type { RouteProps } from "../../types/routes";
 import { Comparison } from "./components/Comparison";
 
 export function Review({ navigation }: RouteProps<"Review">) {
-  const { database, session } = useTeacher();
+  const { session } = useServices();
   const { confirmLoss, toast } = useOverlays();
   const attempt = useAttempt();
   // Read once, so that the screen stays whole while it slides away after Confirm or Discard.
   const [{ slot, grant, submission }] = useState(() => session.store.getState().session!);
-  const place = usePlace(slot);
-  const existing = useLoad(
-    useCallback(
-      async () => (await database.read((db) => findRecord(db, slot)))?.seats ?? null,
-      [database, slot],
-    ),
-  );
+  const details = useSlotDetails(slot);
+  const existing = useRecords({ ...slot, range: { start: slot.date, end: slot.date } });
 
   async function discard() {
     const message = "No record is saved, and the helper cannot submit again.";
@@ -52,13 +46,13 @@ export function Review({ navigation }: RouteProps<"Review">) {
     />
   );
 
-  if (place && submission && existing.data !== undefined) {
+  if (details && submission && existing.data !== undefined) {
     return (
       <Comparison
-        place={place}
+        details={details}
         date={slot.date}
         submission={submission}
-        savedAtFirst={existing.data}
+        savedAtFirst={existing.data[0]?.seats ?? null}
         discardButton={discardButton}
       />
     );
@@ -68,8 +62,8 @@ export function Review({ navigation }: RouteProps<"Review">) {
       header={<Header title="Review helper result" onBack={navigation.goBack} />}
       footer={discardButton}
     >
-      {place ? (
-        <Unread reading={existing} />
+      {details ? (
+        <LoadingOrFailed query={existing} />
       ) : (
         <Empty
           icon="trash-outline"

@@ -4,14 +4,14 @@ import { Row } from "@desktally/ui/Row";
 import { Screen } from "@desktally/ui/Screen";
 import { Text } from "@desktally/ui/Text";
 import { expo } from "../../../app.json";
-import { useTeacher } from "../../hooks/useTeacher";
+import { useServices } from "../../hooks/useServices";
 import type { RouteProps } from "../../types/routes";
 import { CloudCopy } from "./components/CloudCopy";
 import { SyncNow } from "./components/SyncNow";
 import { SyncStatus } from "./components/SyncStatus";
 
 export function Settings({ navigation }: RouteProps<"Settings">) {
-  const { sync } = useTeacher();
+  const { sync } = useServices();
   return (
     <Screen
       header={<Header title="Settings" onBack={navigation.goBack} />}

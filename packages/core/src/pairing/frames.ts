@@ -1,5 +1,5 @@
 import { boolean, object, string } from "yup";
-import { idRule } from "../rules";
+import { idRule } from "../text-schemas";
 import { readTagged, type Tagged } from "./tagged";
 
 // What the apps and the relay say to each other. See docs/protocol.md.

@@ -1,5 +1,5 @@
 import { createView, randomBytes } from "@noble/hashes/utils.js";
-import { isId } from "../rules";
+import { isId } from "../text-schemas";
 
 const CODES = 1_000_000;
 

@@ -10,7 +10,7 @@ import {
 } from "yup";
 import { ROW_WIDTHS } from "../entities";
 import { rosterProblem, type SeatMark } from "../marks";
-import { dayRule } from "../rules";
+import { dayRule } from "../text-schemas";
 import type { Tagged } from "./tagged";
 
 const grant = object({

@@ -3,10 +3,6 @@ import { isDay } from "../days";
 /** The server rejects a version dated further ahead of its own clock. */
 export const MAX_AHEAD_MS = 5 * 60_000;
 
-/** A new version's time: now, but always after the version that it replaces. */
-export const stampAfter = (now: number, replaced: number | null) =>
-  Math.max(now, (replaced ?? 0) + 1);
-
 export const isoOf = (time: number) => new Date(time).toISOString();
 
 export const isInstant = (text: string) =>

@@ -2,24 +2,36 @@ import type { CheckRecord, ClassRoom, Kind, Subject } from "../entities";
 import { marksOf, seatsFromMarks, type SeatMark } from "../marks";
 import { fitRoster, type Roster } from "../roster";
 import { rosterOf } from "../seats";
+import type { Totals } from "./checksum";
 import { isoOf } from "./clock";
-import type { Item } from "./items";
+import type { Item, Lineage } from "./items";
 
 export const MAX_PUSH_ITEMS = 500;
 export const MAX_PUSH_BYTES = 2 * 1024 * 1024;
 export const PULL_PAGE_ITEMS = 500;
 
-export type WireItem = { id: string; updatedAt: string; baseUpdatedAt: string | null } & (
-  | { kind: Kind; deleted: true }
-  | ({ kind: "class"; deleted: false } & ClassRoom)
-  | ({ kind: "subject"; deleted: false } & Subject)
-  | ({ kind: "record"; deleted: false; marks: SeatMark[] } & Roster & Omit<CheckRecord, "seats">)
-);
+export interface WireVersion extends Partial<Pick<Lineage, "seen" | "outranked" | "editedAt">> {
+  id: string;
+  updatedAt: string;
+  baseUpdatedAt: string | null;
+}
+
+export interface WireContents {
+  class: Omit<ClassRoom, "id">;
+  subject: Omit<Subject, "id">;
+  record: Omit<CheckRecord, "id" | "seats"> & Roster & { marks: SeatMark[] };
+}
+
+export type WireItem = WireVersion &
+  (
+    | { kind: Kind; deleted: true }
+    | { [K in Kind]: { kind: K; deleted: false } & WireContents[K] }[Kind]
+  );
 
 export interface Overwritten {
   id: string;
   kept: "server" | "device";
-  /** Both sides had changed since `baseUpdatedAt`. */
+  /** Each side had made a change that the other had not seen, and only one could stay. */
   conflict: boolean;
   /** What the server held: its version of the item, or the tombstone of the item's parent. */
   item: WireItem;
@@ -36,51 +48,50 @@ export interface PullResult {
   records: WireItem[];
   next: string;
   more: boolean;
+  /** On the last page. */
+  totals?: Totals;
   serverTime: string;
 }
 
-function wireFields({ kind, content }: Item) {
-  if (kind !== "record" || !content) return content;
-  const { classId, subjectId, date, source, seats } = content;
-  return { classId, subjectId, date, source, ...rosterOf(seats), marks: marksOf(seats) };
+export function toWire(item: Item): WireItem {
+  const { id, kind, content, updatedAt, baseUpdatedAt, seen, outranked, editedAt } = item;
+  const version: WireVersion = {
+    id,
+    updatedAt: isoOf(updatedAt),
+    baseUpdatedAt: baseUpdatedAt === null ? null : isoOf(baseUpdatedAt),
+  };
+  if (seen.length > 0) version.seen = seen;
+  if (outranked.length > 0) version.outranked = outranked;
+  if (Object.keys(editedAt).length > 0) version.editedAt = editedAt;
+
+  if (!content) return { kind, deleted: true, ...version };
+  if (kind === "class") return { kind, deleted: false, ...version, ...content };
+  if (kind === "subject") return { kind, deleted: false, ...version, ...content };
+  const { seats, ...record } = content;
+  return { kind, deleted: false, ...version, ...record, ...rosterOf(seats), marks: marksOf(seats) };
 }
 
-export const toWire = (item: Item) =>
-  ({
-    kind: item.kind,
-    id: item.id,
-    deleted: item.content === null,
-    updatedAt: isoOf(item.updatedAt),
-    baseUpdatedAt: item.baseUpdatedAt === null ? null : isoOf(item.baseUpdatedAt),
-    ...wireFields(item),
-  }) as WireItem;
-
-/** Takes only the fields of the contract, in one order, so that equal content is equal as JSON. */
-function contentOf(wire: WireItem): Item["content"] {
-  if (wire.deleted) return null;
+/** Takes only the fields of the contract. */
+export function fromWire(wire: WireItem): Item {
   const { id } = wire;
-  if (wire.kind === "record") {
-    const { classId, subjectId, date, source } = wire;
-    return {
-      id,
-      classId,
-      subjectId,
-      date,
-      source,
-      seats: seatsFromMarks(wire.studentCount, wire.marks),
-    };
-  }
-  const listed = { id, name: wire.name, order: wire.order, archived: wire.archived };
-  if (wire.kind === "subject") return { ...listed, classId: wire.classId };
-  const { seatsPerRow, colour, createdAt } = wire;
-  return { ...listed, ...fitRoster(wire), seatsPerRow, colour, createdAt };
-}
-
-export const fromWire = (wire: WireItem) =>
-  ({
-    kind: wire.kind,
-    id: wire.id,
+  const version = {
+    id,
     updatedAt: Date.parse(wire.updatedAt),
     baseUpdatedAt: wire.baseUpdatedAt ? Date.parse(wire.baseUpdatedAt) : null,
-    content: contentOf(wire),
-  }) as Item;
+    seen: wire.seen ?? [],
+    outranked: wire.outranked ?? [],
+    editedAt: wire.editedAt ?? {},
+  };
+  if (wire.deleted) return { kind: wire.kind, ...version, content: null };
+  if (wire.kind === "record") {
+    const { kind, classId, subjectId, date, source } = wire;
+    const seats = seatsFromMarks(wire.studentCount, wire.marks);
+    return { kind, ...version, content: { id, classId, subjectId, date, source, seats } };
+  }
+  const listed = { id, name: wire.name, order: wire.order, archived: wire.archived };
+  if (wire.kind === "subject")
+    return { kind: wire.kind, ...version, content: { ...listed, classId: wire.classId } };
+  const { kind, seatsPerRow, colour, createdAt } = wire;
+  const content = { ...listed, ...fitRoster(wire), seatsPerRow, colour, createdAt };
+  return { kind, ...version, content };
+}

@@ -1,4 +1,4 @@
-import type { HeldItem } from "@desktally/core/sync/merge";
+import type { StoredItem } from "@desktally/core/sync/merge";
 import {
   bigint,
   index,
@@ -16,8 +16,9 @@ const milliseconds = (name: string) => bigint(name, { mode: "number" }).notNull(
 export const accounts = pgTable("accounts", {
   id: uuid("id").primaryKey(),
   tokenDigest: text("token_digest").notNull().unique(),
-  lastStamp: milliseconds("last_stamp").default(0),
-  itemCount: integer("item_count").notNull().default(0),
+  lastCursor: milliseconds("last_stamp").default(0),
+  count: integer("item_count").notNull().default(0),
+  checksum: bigint("checksum", { mode: "number" }).notNull().default(0),
 });
 
 const owner = () =>
@@ -30,13 +31,12 @@ export const items = pgTable(
   {
     accountId: owner(),
     id: uuid("id").notNull(),
-    stamp: milliseconds("stamp"),
-    // Unlike jsonb, json keeps the order of keys, on which comparing two versions relies.
-    item: json("item").$type<HeldItem>().notNull(),
+    cursor: milliseconds("stamp"),
+    item: json("item").$type<StoredItem>().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.accountId, table.id] }),
-    uniqueIndex("items_by_stamp").on(table.accountId, table.stamp),
+    uniqueIndex("items_by_stamp").on(table.accountId, table.cursor),
   ],
 );
 

@@ -1,8 +1,12 @@
+import type { StoredItem } from "@desktally/core/sync/merge";
 import { and, eq, gt, sql } from "drizzle-orm";
 import type { NodePgDatabase } from "drizzle-orm/node-postgres";
 import type { LockedAccount, SyncStore } from "../store";
 import type { Connection } from "./connection";
 import { accounts, items } from "./schema";
+
+/** A class's tombstone can be large, so a page also ends once it is this big. */
+const PAGE_BYTES = 2 * 1024 * 1024;
 
 export const postgresSync = ({ db, transaction }: Connection): SyncStore => ({
   async addAccount(id, tokenDigest) {
@@ -31,21 +35,54 @@ export const postgresSync = ({ db, transaction }: Connection): SyncStore => ({
       return account && work(locked(tx, account));
     }),
 
-  changesSince: (accountId, stamp, limit) =>
-    db
-      .select({ stamp: items.stamp, item: items.item })
+  async readPage(accountId, { since, limit, kind }) {
+    const size = sql`pg_column_size(${items.item})`;
+    const bytesBefore = sql`sum(${size}) over (order by ${items.cursor}) - ${size}`;
+    const page = db
+      .select({
+        cursor: items.cursor,
+        item: sql<StoredItem | null>`case when ${bytesBefore} < ${PAGE_BYTES} then ${items.item} end`.as(
+          "item",
+        ),
+      })
       .from(items)
-      .where(and(eq(items.accountId, accountId), gt(items.stamp, stamp)))
-      .orderBy(items.stamp)
-      .limit(limit),
+      .where(
+        and(
+          eq(items.accountId, accountId),
+          gt(items.cursor, since),
+          kind && sql`${items.item} ->> 'kind' = ${kind}`,
+        ),
+      )
+      .orderBy(items.cursor)
+      .limit(limit + 1)
+      .as("page");
+    // One statement sees one state of the account, so the totals are those of the items beside them.
+    const rows = await db
+      .select({
+        totals: { count: accounts.count, checksum: accounts.checksum },
+        cursor: page.cursor,
+        item: page.item,
+      })
+      .from(accounts)
+      .leftJoin(page, sql`true`)
+      .where(eq(accounts.id, accountId))
+      .orderBy(page.cursor);
+    if (!rows[0]) return undefined;
+
+    const changes = rows
+      .slice(0, limit)
+      .flatMap(({ cursor, item }) => (cursor && item ? { cursor, item } : []));
+    const more = changes.length > 0 && rows.length > changes.length;
+    return { changes, more, totals: rows[0].totals };
+  },
 });
 
 const locked = (
   tx: NodePgDatabase,
-  { id, lastStamp, itemCount }: typeof accounts.$inferSelect,
+  { id, lastCursor, count, checksum }: typeof accounts.$inferSelect,
 ): LockedAccount => ({
-  lastStamp,
-  itemCount,
+  lastCursor,
+  totals: { count, checksum },
 
   async find(ids) {
     // One index probe per id. Given a list, the planner scans all of an account too new for its statistics.
@@ -59,31 +96,37 @@ const locked = (
     return rows.flatMap(({ item }) => item ?? []);
   },
 
-  async write(changes, added, deletedParents) {
+  async childrenOf(ids) {
+    const parents = sql`array[${items.item} #>> '{content,classId}', ${items.item} #>> '{content,subjectId}']`;
+    const rows = await tx
+      .select({ item: items.item })
+      .from(items)
+      .where(and(eq(items.accountId, id), sql`${parents} && ${sql.param(ids)}::text[]`));
+    return rows.map(({ item }) => item);
+  },
+
+  async write(changes, removedIds, totals) {
     const rows = JSON.stringify(changes.map((change) => ({ id: change.item.id, ...change })));
     await tx
       .insert(items)
       .select(
-        sql`select ${id}::uuid, * from json_to_recordset(${rows}::json) as change(id uuid, stamp bigint, item json)`,
+        sql`select ${id}::uuid, * from json_to_recordset(${rows}::json) as change(id uuid, cursor bigint, item json)`,
       )
       .onConflictDoUpdate({
         target: [items.accountId, items.id],
-        set: { stamp: sql`excluded.stamp`, item: sql`excluded.item` },
+        set: { cursor: sql`excluded.stamp`, item: sql`excluded.item` },
       });
 
-    let removed = 0;
-    if (deletedParents.length > 0) {
-      const parents = sql`array[${items.item} #>> '{content,classId}', ${items.item} #>> '{content,subjectId}']`;
-      const result = await tx
+    if (removedIds.length > 0) {
+      await tx
         .delete(items)
         .where(
-          and(eq(items.accountId, id), sql`${parents} && ${sql.param(deletedParents)}::text[]`),
+          and(eq(items.accountId, id), sql`${items.id} = any(${sql.param(removedIds)}::uuid[])`),
         );
-      removed = result.rowCount ?? 0;
     }
     await tx
       .update(accounts)
-      .set({ lastStamp: changes.at(-1)!.stamp, itemCount: itemCount + added - removed })
+      .set({ lastCursor: changes.at(-1)!.cursor, ...totals })
       .where(eq(accounts.id, id));
   },
 });

@@ -5,7 +5,7 @@ import {
   type ClientFrame,
   type Farewell,
 } from "@desktally/core/pairing/frames";
-import { isId } from "@desktally/core/rules";
+import { isId } from "@desktally/core/text-schemas";
 import { Mutex } from "async-mutex";
 import { createHmac, randomUUID } from "node:crypto";
 import type { ServerOptions } from "../options";

@@ -1,5 +1,5 @@
 import { digestOf } from "@desktally/core/digest";
-import { newId } from "@desktally/core/entities";
+import { KINDS, newId } from "@desktally/core/entities";
 import { isInstant, isoOf } from "@desktally/core/sync/clock";
 import { newToken } from "@desktally/core/sync/token";
 import {
@@ -59,22 +59,27 @@ export function syncRoutes({ store, now, trustProxy }: ServerOptions) {
       if (!Array.isArray(body)) return refuse(400, "The body must be an array of items.");
       if (body.length > MAX_PUSH_ITEMS)
         refuse(413, `A push takes at most ${MAX_PUSH_ITEMS} items.`);
-      return c.json((await applyPush(store, c.var.accountId, body, now())) ?? unknownToken());
+      const result = await store.lockAccount(c.var.accountId, (account) =>
+        applyPush(account, body, now()),
+      );
+      return c.json(result ?? unknownToken());
     })
     .get("/sync/pull", signedIn, compress(), async (c) => {
       const since = c.req.query("since") ?? isoOf(0);
       if (!isInstant(since))
         refuse(400, "since must be an ISO 8601 time, such as the last page's next.");
-      const changes = await store.changesSince(
-        c.var.accountId,
-        Date.parse(since),
-        PULL_PAGE_ITEMS + 1,
-      );
-      const page = changes.slice(0, PULL_PAGE_ITEMS);
+      const wanted = c.req.query("kind");
+      const kind = KINDS.find((known) => known === wanted);
+      if (kind !== wanted) refuse(400, `kind must be one of ${KINDS.join(", ")}.`);
+
+      const request = { since: Date.parse(since), limit: PULL_PAGE_ITEMS, kind };
+      const { changes, more, totals } =
+        (await store.readPage(c.var.accountId, request)) ?? unknownToken();
       return c.json<PullResult>({
-        records: page.map(({ item }) => toWire(item)),
-        next: isoOf(page.at(-1)?.stamp ?? Date.parse(since)),
-        more: changes.length > page.length,
+        records: changes.map(({ item }) => toWire(item)),
+        next: isoOf(changes.at(-1)?.cursor ?? request.since),
+        more,
+        totals: more ? undefined : totals,
         serverTime: isoOf(now()),
       });
     });

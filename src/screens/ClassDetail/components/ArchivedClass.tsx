@@ -4,21 +4,20 @@ import { Empty } from "@desktally/ui/Empty";
 import { Screen } from "@desktally/ui/Screen";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { lastCheckedDay } from "../../../db/records";
 import { useAttempt } from "../../../hooks/useAttempt";
-import { useShelving } from "../../../hooks/useShelving";
-import { useTeacher, useToday } from "../../../hooks/useTeacher";
+import { useArchiveAndDelete } from "../../../hooks/useArchiveAndDelete";
+import { useServices, useToday } from "../../../hooks/useServices";
 import type { Navigation } from "../../../types/routes";
 
 export function ArchivedClass({ header, classRoom }: { header: ReactNode; classRoom: ClassRoom }) {
   const navigation = useNavigation<Navigation>();
-  const { database } = useTeacher();
+  const { records } = useServices();
   const today = useToday();
   const attempt = useAttempt();
-  const { restore } = useShelving(classRoom);
+  const { restore } = useArchiveAndDelete(classRoom);
 
   async function openHistory() {
-    const last = await database.read((db) => lastCheckedDay(db, classRoom.id));
+    const last = await records.lastCheckedDay(classRoom.id);
     navigation.navigate("History", { classId: classRoom.id, month: last ?? today });
   }
 

@@ -3,11 +3,11 @@ import { IconButton } from "@desktally/ui/IconButton";
 import { useOverlays } from "@desktally/ui/useOverlays";
 import { ReorderList } from "../../../components/ReorderList";
 import { useSubjectSheet } from "../../../components/SubjectSheet";
-import { useShelving } from "../../../hooks/useShelving";
+import { useArchiveAndDelete } from "../../../hooks/useArchiveAndDelete";
 
 export function SubjectMenu({ subject, canReorder }: { subject: Subject; canReorder: boolean }) {
   const { menu, sheet } = useOverlays();
-  const { menuEntries } = useShelving(subject);
+  const { menuEntries } = useArchiveAndDelete(subject);
   const openSubjectSheet = useSubjectSheet(subject.classId);
   const reorder = () =>
     sheet("Reorder subjects", () => <ReorderList classId={subject.classId} />, { rows: true });

@@ -7,12 +7,9 @@ import { Group } from "@desktally/ui/Card";
 import { Empty } from "@desktally/ui/Empty";
 import { Row } from "@desktally/ui/Row";
 import { Text } from "@desktally/ui/Text";
-import { useCallback } from "react";
 import { useSubjectSheet } from "../../../components/SubjectSheet";
-import type { Db } from "../../../db/database";
-import { listRecords } from "../../../db/records";
+import { useRecords } from "../../../hooks/queries";
 import { useClass } from "../../../hooks/useClasses";
-import { useRead } from "../../../hooks/useRead";
 import { SubjectMenu } from "./SubjectMenu";
 
 interface Props {
@@ -25,12 +22,7 @@ interface Props {
 export function Subjects({ classId, date, chosenId, onChoose }: Props) {
   const { subjects } = useClass(classId);
   const openSubjectSheet = useSubjectSheet(classId);
-  const reading = useRead(
-    useCallback(
-      (db: Db) => listRecords(db, { classId, range: { start: date, end: date } }),
-      [classId, date],
-    ),
-  );
+  const reading = useRecords({ classId, range: { start: date, end: date } });
   const active = subjects.filter(isActive);
   const archived = subjects.filter((subject) => subject.archived);
 

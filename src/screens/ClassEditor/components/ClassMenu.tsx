@@ -2,7 +2,7 @@ import type { ClassRoom } from "@desktally/core/entities";
 import { IconButton } from "@desktally/ui/IconButton";
 import { useOverlays } from "@desktally/ui/useOverlays";
 import { useNavigation } from "@react-navigation/native";
-import { useShelving } from "../../../hooks/useShelving";
+import { useArchiveAndDelete } from "../../../hooks/useArchiveAndDelete";
 import type { Navigation } from "../../../types/routes";
 
 export function ClassMenu({
@@ -14,7 +14,7 @@ export function ClassMenu({
 }) {
   const navigation = useNavigation<Navigation>();
   const { menu } = useOverlays();
-  const { menuEntries } = useShelving(classRoom, (deleted) =>
+  const { menuEntries } = useArchiveAndDelete(classRoom, (deleted) =>
     deleted ? onDeleted() : navigation.popToTop(),
   );
   const open = () =>

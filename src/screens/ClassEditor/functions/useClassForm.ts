@@ -1,4 +1,4 @@
-import { CLASS_COLOURS, isActive } from "@desktally/core/entities";
+import { CLASS_COLOURS, isActive, type ClassFields } from "@desktally/core/entities";
 import { classForm } from "@desktally/core/forms";
 import { tidyName } from "@desktally/core/names";
 import { fitRoster, parseStudentCount } from "@desktally/core/roster";
@@ -7,13 +7,10 @@ import { useOverlays } from "@desktally/ui/useOverlays";
 import { useNavigation } from "@react-navigation/native";
 import { useFormik } from "formik";
 import { useState } from "react";
-import { addClass, type ClassFields } from "../../../db/classes";
-import { patchEntity } from "../../../db/edits";
-import { listRecords } from "../../../db/records";
 import { useAttempt } from "../../../hooks/useAttempt";
 import { useClass, useClasses } from "../../../hooks/useClasses";
 import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
-import { useTeacher } from "../../../hooks/useTeacher";
+import { useServices } from "../../../hooks/useServices";
 import type { Navigation, Routes } from "../../../types/routes";
 import { rosterWarnings } from "./rosterWarnings";
 
@@ -52,7 +49,7 @@ const editedFields = (before: ClassFields, after: ClassFields): Partial<ClassFie
 
 export function useClassForm({ classId, copyOf }: Routes["ClassEditor"]) {
   const navigation = useNavigation<Navigation>();
-  const { markbook, database } = useTeacher();
+  const { classes, records } = useServices();
   const { ask } = useOverlays();
   const attempt = useAttempt();
   const editing = useClass(classId).classRoom;
@@ -72,14 +69,14 @@ export function useClassForm({ classId, copyOf }: Routes["ClassEditor"]) {
 
   async function create(values: Values) {
     const subjects = [...values.subjects, tidyName(values.subjectName)].filter(Boolean);
-    await markbook.edit((db) => addClass(db, fieldsOf(values), subjects));
+    await classes.add(fieldsOf(values), subjects);
     leave(navigation.popToTop);
   }
 
   async function update(values: Values) {
     const fields = editedFields(fieldsOf(initialValues), fieldsOf(values));
     const warnings = await rosterWarnings(editing!, { ...editing!, ...fields }, () =>
-      database.read((db) => listRecords(db, { classId })),
+      records.list({ classId }),
     );
     const question = {
       title: "Change the roster?",
@@ -87,7 +84,7 @@ export function useClassForm({ classId, copyOf }: Routes["ClassEditor"]) {
       answers: ["Change roster"],
     };
     if (warnings.length > 0 && !(await ask(question))) return;
-    await markbook.edit((db) => patchEntity(db, "class", editing!.id, fields));
+    await classes.edit(editing!.id, fields);
     leave();
   }
 

@@ -10,7 +10,7 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { ClassRow } from "../../../components/ClassRow";
 import { useSubjectSheet } from "../../../components/SubjectSheet";
-import { useToday } from "../../../hooks/useTeacher";
+import { useToday } from "../../../hooks/useServices";
 import type { Navigation } from "../../../types/routes";
 
 interface Props {

@@ -3,7 +3,7 @@ import { Card } from "@desktally/ui/Card";
 import { Row } from "@desktally/ui/Row";
 import { useNavigation } from "@react-navigation/native";
 import { useStore } from "zustand";
-import { useHelperSession } from "../../../hooks/useTeacher";
+import { useHelperSession } from "../../../hooks/useServices";
 import type { Pairing } from "../../../state/pairing";
 import type { Navigation } from "../../../types/routes";
 import type { HelperSession } from "../../../types/session";

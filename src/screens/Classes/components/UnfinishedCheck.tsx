@@ -4,15 +4,15 @@ import { dotted } from "@desktally/core/phrases";
 import { Card } from "@desktally/ui/Card";
 import { Row } from "@desktally/ui/Row";
 import { useNavigation } from "@react-navigation/native";
-import { usePlace } from "../../../hooks/useClasses";
-import { useToday } from "../../../hooks/useTeacher";
+import { useSlotDetails } from "../../../hooks/useClasses";
+import { useToday } from "../../../hooks/useServices";
 import type { Navigation } from "../../../types/routes";
 
 export function UnfinishedCheck({ draft }: { draft: Slot }) {
   const navigation = useNavigation<Navigation>();
   const today = useToday();
-  const place = usePlace(draft);
-  if (!place) return null;
+  const details = useSlotDetails(draft);
+  if (!details) return null;
   return (
     <Card>
       <Row
@@ -20,7 +20,7 @@ export function UnfinishedCheck({ draft }: { draft: Slot }) {
         icon="create-outline"
         tone="warning"
         title="Unfinished check"
-        detail={dotted(place.title, describeDay(draft.date, today))}
+        detail={dotted(details.title, describeDay(draft.date, today))}
         onPress={() => navigation.navigate("Check", slotOf(draft))}
       />
     </Card>

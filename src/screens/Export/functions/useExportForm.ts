@@ -3,13 +3,9 @@ import { causeOf } from "@desktally/core/errors";
 import { exportForm } from "@desktally/core/forms";
 import { useOverlays } from "@desktally/ui/useOverlays";
 import { useFormik } from "formik";
-import { useCallback } from "react";
-import type { Db } from "../../../db/database";
-import { buildExport } from "../../../db/export";
-import { countRecords } from "../../../db/records";
+import { useRecordCount, useSyncSummary } from "../../../hooks/queries";
 import { useAttempt } from "../../../hooks/useAttempt";
-import { useRead } from "../../../hooks/useRead";
-import { useTeacher } from "../../../hooks/useTeacher";
+import { useServices } from "../../../hooks/useServices";
 import type { Routes } from "../../../types/routes";
 
 type Values = Routes["Export"] & DayRange & { mode: "month" | "range" };
@@ -20,13 +16,21 @@ const filterOf = ({ classId, subjectId, mode, month, start, end }: Values) => ({
   range: mode === "month" ? monthAround(month) : { start, end },
 });
 
+const UNFINISHED_RESTORE = {
+  title: "Export before the restore is finished?",
+  message: "The file will lack any records that have not arrived yet.",
+  answers: ["Export anyway"],
+};
+
 export function useExportForm(viewed: Routes["Export"]) {
-  const { database, device } = useTeacher();
+  const { records, device } = useServices();
+  const restoring = useSyncSummary().data?.restoring;
   const { ask } = useOverlays();
   const attempt = useAttempt();
 
   async function exportCsv(values: Values) {
-    const file = await database.read((db) => buildExport(db, filterOf(values)));
+    if (restoring && !(await ask(UNFINISHED_RESTORE))) return;
+    const file = await records.buildExport(filterOf(values));
     if (!file) {
       return void ask({
         title: "Nothing to export",
@@ -47,7 +51,5 @@ export function useExportForm(viewed: Routes["Export"]) {
     validationSchema: exportForm,
     onSubmit: (values) => attempt(() => exportCsv(values), "Could not export"),
   });
-  const { values } = form;
-  const total = useRead(useCallback((db: Db) => countRecords(db, filterOf(values)), [values])).data;
-  return { form, total };
+  return { form, total: useRecordCount(filterOf(form.values)).data };
 }

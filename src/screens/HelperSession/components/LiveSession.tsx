@@ -11,7 +11,7 @@ import { useOverlays } from "@desktally/ui/useOverlays";
 import { useNavigation } from "@react-navigation/native";
 import { useStore } from "zustand";
 import { useAttempt } from "../../../hooks/useAttempt";
-import { useTeacher, useToday } from "../../../hooks/useTeacher";
+import { useServices, useToday } from "../../../hooks/useServices";
 import type { Pairing } from "../../../state/pairing";
 import type { HelperSession } from "../../../types/session";
 import { InvitationCard } from "./InvitationCard";
@@ -19,7 +19,7 @@ import { RequestCard } from "./RequestCard";
 
 export function LiveSession({ pairing, session }: { pairing: Pairing; session: HelperSession }) {
   const navigation = useNavigation();
-  const { whileLive } = useTeacher().session;
+  const { whileLive } = useServices().session;
   const { confirmLoss } = useOverlays();
   const attempt = useAttempt();
   const { connected, teacherKey, requests, counting } = useStore(pairing.store);

@@ -3,15 +3,15 @@ import { Banner } from "@desktally/ui/Banner";
 import { Button } from "@desktally/ui/Button";
 import { Screen } from "@desktally/ui/Screen";
 import { Text } from "@desktally/ui/Text";
-import { useLoad } from "@desktally/ui/useLoad";
 import { useFormik } from "formik";
-import { useCallback, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { ClassChoice } from "../../../components/ClassChoice";
 import { Deleted } from "../../../components/Deleted";
 import { SlotFields } from "../../../components/SlotFields";
+import { useRelayReachable } from "../../../hooks/queries";
 import { useAttempt } from "../../../hooks/useAttempt";
-import { useClasses, usePlace } from "../../../hooks/useClasses";
-import { useTeacher } from "../../../hooks/useTeacher";
+import { useClasses, useSlotDetails } from "../../../hooks/useClasses";
+import { useServices } from "../../../hooks/useServices";
 import type { HelperSession } from "../../../types/session";
 
 const UNREACHABLE =
@@ -26,19 +26,19 @@ interface Props {
 }
 
 export function SessionSetup({ header, initial, ended }: Props) {
-  const { pairing, device } = useTeacher();
+  const { pairing, device } = useServices();
   const attempt = useAttempt();
   const { classes, subjects } = useClasses();
-  const reach = useLoad(useCallback(async () => pairing?.isReachable(), [pairing]));
+  const reach = useRelayReachable();
   const form = useFormik({
     initialValues: initial,
     onSubmit: (slot) => attempt(() => pairing!.start(slot), "Could not start the session"),
   });
   const slot = form.values;
-  const place = usePlace(slot);
+  const details = useSlotDetails(slot);
   const subjectsOf = (classId: string) =>
     subjects.filter((subject) => subject.classId === classId && isActive(subject));
-  if (!place) return <Deleted what="class or subject" />;
+  if (!details) return <Deleted what="class or subject" />;
 
   return (
     <Screen
@@ -74,7 +74,7 @@ export function SessionSetup({ header, initial, ended }: Props) {
       </Text>
       <ClassChoice
         classes={classes.filter((option) => isActive(option) && subjectsOf(option.id).length > 0)}
-        value={place.classRoom}
+        value={details.classRoom}
         onChange={(classId) =>
           form.setValues({ ...slot, classId, subjectId: subjectsOf(classId)[0]!.id })
         }

@@ -6,13 +6,12 @@ import { Button } from "@desktally/ui/Button";
 import { useOverlays } from "@desktally/ui/useOverlays";
 import { useState } from "react";
 import { SlotFields } from "../../../components/SlotFields";
-import { moveRecord } from "../../../db/records";
 import { useAttempt } from "../../../hooks/useAttempt";
 import { useClass } from "../../../hooks/useClasses";
-import { useTeacher } from "../../../hooks/useTeacher";
+import { useServices } from "../../../hooks/useServices";
 
 export function MoveForm({ record, onMoved }: { record: CheckRecord; onMoved: () => void }) {
-  const { markbook } = useTeacher();
+  const { records } = useServices();
   const { confirmLoss, toast } = useOverlays();
   const attempt = useAttempt();
   const { subjects } = useClass(record.classId);
@@ -20,7 +19,7 @@ export function MoveForm({ record, onMoved }: { record: CheckRecord; onMoved: ()
   const target = `${subjects.find(({ id }) => id === to.subjectId)?.name}, ${formatDay(to.date)}`;
 
   async function move(replacing: Seats | null): Promise<void> {
-    const obstacle = await markbook.edit((db) => moveRecord(db, record.id, to, replacing));
+    const obstacle = await records.move(record, to, replacing);
     if (!obstacle) {
       toast(`Moved to ${target}`);
       return onMoved();

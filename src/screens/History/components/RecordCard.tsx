@@ -1,5 +1,5 @@
 import { formatDay } from "@desktally/core/days";
-import { slotOf } from "@desktally/core/entities";
+import { slotOf, type CheckRecord } from "@desktally/core/entities";
 import { describeRest, describeScore, dotted } from "@desktally/core/phrases";
 import { tally } from "@desktally/core/tally";
 import { Card } from "@desktally/ui/Card";
@@ -13,7 +13,6 @@ import { Touch } from "@desktally/ui/Touch";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import type { ListedRecord } from "../../../db/records";
 import { useSyncState } from "../../../hooks/useSyncState";
 import type { Navigation } from "../../../types/routes";
 import { RecordMenu } from "./RecordMenu";
@@ -25,11 +24,12 @@ const SYNC_NOTES = {
 } as const;
 
 interface Props {
-  record: ListedRecord;
+  record: CheckRecord;
+  syncState: keyof typeof SYNC_NOTES;
   subjectName: string;
 }
 
-export const RecordCard = memo(function RecordCard({ record, subjectName }: Props) {
+export const RecordCard = memo(function RecordCard({ record, subjectName, syncState }: Props) {
   const navigation = useNavigation<Navigation>();
   const name = `${subjectName}, ${formatDay(record.date)}`;
   const score = describeScore(record.seats);
@@ -38,9 +38,9 @@ export const RecordCard = memo(function RecordCard({ record, subjectName }: Prop
     record.source === "helper" && "counted by a helper",
   );
   const { outcome } = useSyncState();
-  // With sync off for good, every record would be marked and none would be waiting for anything.
-  const note =
-    outcome?.is === "off" && outcome.reason !== "noAccount" ? null : SYNC_NOTES[record.syncState];
+  // With no cloud copy wanted, every record would be marked and none would be waiting for anything.
+  const wantsNoCopy = outcome?.is === "off" && ["stopped", "deleting"].includes(outcome.reason);
+  const note = wantsNoCopy ? null : SYNC_NOTES[syncState];
   return (
     <Card style={styles.card}>
       <Touch

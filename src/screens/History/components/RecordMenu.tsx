@@ -2,20 +2,19 @@ import type { CheckRecord } from "@desktally/core/entities";
 import { describeScore } from "@desktally/core/phrases";
 import { IconButton } from "@desktally/ui/IconButton";
 import { useOverlays } from "@desktally/ui/useOverlays";
-import { removeEntity } from "../../../db/edits";
 import { useAttempt } from "../../../hooks/useAttempt";
-import { useTeacher } from "../../../hooks/useTeacher";
+import { useServices } from "../../../hooks/useServices";
 import { MoveForm } from "./MoveForm";
 
 export function RecordMenu({ record, name }: { record: CheckRecord; name: string }) {
-  const { markbook } = useTeacher();
+  const { records } = useServices();
   const { confirmLoss, menu, sheet, toast } = useOverlays();
   const attempt = useAttempt();
 
   async function remove() {
     const message = `${name}, with ${describeScore(record.seats)}, will be deleted. This cannot be undone.`;
     if (!(await confirmLoss({ title: "Delete this record?", message, verb: "Delete" }))) return;
-    await markbook.edit((db) => removeEntity(db, "record", record.id));
+    await records.remove(record);
     toast("Record deleted");
   }
 

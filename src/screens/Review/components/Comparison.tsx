@@ -16,12 +16,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { useAttempt } from "../../../hooks/useAttempt";
-import type { Place } from "../../../hooks/useClasses";
-import { useTeacher, useToday } from "../../../hooks/useTeacher";
+import type { SlotDetails } from "../../../hooks/useClasses";
+import { useServices, useToday } from "../../../hooks/useServices";
 import type { Submission } from "../../../types/session";
 
 interface Props {
-  place: Place;
+  details: SlotDetails;
   date: Day;
   submission: Submission;
   /** The existing record's seats when Review opened. */
@@ -29,17 +29,17 @@ interface Props {
   discardButton: ReactNode;
 }
 
-export function Comparison({ place, date, submission, savedAtFirst, discardButton }: Props) {
+export function Comparison({ details, date, submission, savedAtFirst, discardButton }: Props) {
   const navigation = useNavigation();
-  const { session } = useTeacher();
+  const { session } = useServices();
   const { ask, toast } = useOverlays();
   const attempt = useAttempt();
   const [saved, setSaved] = useState(savedAtFirst);
   const marking = useMarking({ initial: submission.reviewed, keep: session.revise });
   const seats = useStore(marking.store, (state) => state.seats);
   const differing = saved ? differingSeats(saved, seats) : [];
-  const perRow = place.classRoom.seatsPerRow;
-  const subtitle = dotted(place.title, describeDay(date, useToday()));
+  const perRow = details.classRoom.seatsPerRow;
+  const subtitle = dotted(details.title, describeDay(date, useToday()));
 
   async function confirm() {
     const changed = await session.confirm(seats, saved);
@@ -50,7 +50,7 @@ export function Comparison({ place, date, submission, savedAtFirst, discardButto
         message: "Look at the differences again, then confirm.",
       });
     }
-    toast(`Saved ${place.title}: ${describeScore(seats)}`);
+    toast(`Saved ${details.title}: ${describeScore(seats)}`);
     navigation.goBack();
   }
 

@@ -1,51 +1,33 @@
-import { formatRecoveryKey } from "@desktally/core/sync/token";
-import { Button } from "@desktally/ui/Button";
 import { Group } from "@desktally/ui/Card";
 import { Row } from "@desktally/ui/Row";
-import { Text } from "@desktally/ui/Text";
 import { useOverlays } from "@desktally/ui/useOverlays";
+import { useOwnKeySheet } from "../../../components/OwnKeySheet";
 import { useRecoveryKeySheet } from "../../../components/RecoveryKeySheet";
 import { useAttempt } from "../../../hooks/useAttempt";
-import { useCopy } from "../../../hooks/useCopy";
 import { useSyncState } from "../../../hooks/useSyncState";
-import type { Sync } from "../../../state/sync";
+import type { Sync } from "../../../state/sync/sync";
 
 export function CloudCopy({ sync }: { sync: Sync }) {
-  const { confirmLoss, sheet, toast } = useOverlays();
+  const { ask, confirmLoss, toast } = useOverlays();
   const attempt = useAttempt();
-  const copy = useCopy();
+  const showKey = useOwnKeySheet(sync);
   const askForKey = useRecoveryKeySheet();
   const hasCopy = useSyncState().outcome?.is !== "off";
-
-  async function showKey() {
-    const token = await sync.token();
-    if (!token) throw new Error("This device has no key yet.");
-    const key = formatRecoveryKey(token);
-    const wanted = await sheet<true>("Your recovery key", (close) => (
-      <>
-        <Text selectable kind="title" centred>
-          {key.replace(/.{20}/, "$&\n")}
-        </Text>
-        <Text tone="muted">
-          Keep it somewhere other than this phone. Anyone who has it can read and change your
-          records, and nobody can replace it if it is lost.
-        </Text>
-        <Button icon="copy-outline" label="Copy" onPress={() => close(true)} />
-      </>
-    ));
-    if (wanted) await copy(key);
-  }
 
   async function deleteCopy() {
     const answer = await confirmLoss({
       title: "Delete the cloud copy?",
       message:
-        "Everything stays on this device. The server’s copy is erased, your recovery key stops working, and sync is off until you start it again.",
+        "Everything in it is fetched first, and stays on this device. The server’s copy is then erased, your recovery key stops working, and sync is off until you start it again.",
       verb: "Delete cloud copy",
     });
     if (!answer) return;
-    await sync.deleteCloudCopy();
-    toast("Cloud copy deleted");
+    if (await sync.deleteCloudCopy()) return toast("Cloud copy deleted");
+    await ask({
+      title: "The deletion is not confirmed yet",
+      message:
+        "The server did not say whether it erased the copy. DeskTally goes on asking, and Settings shows when it is done.",
+    });
   }
 
   return (
@@ -56,7 +38,7 @@ export function CloudCopy({ sync }: { sync: Sync }) {
           icon="key-outline"
           title="Show recovery key"
           detail="Brings your records to a new phone"
-          onPress={() => attempt(showKey, "Could not show the key")}
+          onPress={showKey}
         />
       )}
       <Row

@@ -1,17 +1,16 @@
-import { isActive, type ClassRoom, type Subject } from "@desktally/core/entities";
-import { findClash } from "@desktally/core/names";
+import type { ClassRoom, Subject } from "@desktally/core/entities";
 import { counted } from "@desktally/core/phrases";
 import { useOverlays } from "@desktally/ui/useOverlays";
-import { patchEntity, removeEntity } from "../db/edits";
-import { countRecords } from "../db/records";
 import { useAttempt } from "./useAttempt";
-import { useClass, useClasses } from "./useClasses";
-import { useTeacher } from "./useTeacher";
+import { useClass } from "./useClasses";
+import { useServices } from "./useServices";
 
 /** Archives, restores and deletes a class or a subject. `onGone` follows an archive or a delete. */
-export function useShelving(entry: ClassRoom | Subject, onGone?: (deleted: boolean) => void) {
-  const { markbook, database } = useTeacher();
-  const { classes } = useClasses();
+export function useArchiveAndDelete(
+  entry: ClassRoom | Subject,
+  onGone?: (deleted: boolean) => void,
+) {
+  const { classes, records } = useServices();
   const { ask, toast } = useOverlays();
   const attempt = useAttempt();
 
@@ -21,32 +20,25 @@ export function useShelving(entry: ClassRoom | Subject, onGone?: (deleted: boole
   const classSubjects = useClass(classId).subjects;
 
   async function archive() {
-    await markbook.edit((db) => patchEntity(db, kind, id, { archived: true }));
+    await classes.archive(kind, id);
     toast(`Archived ${name}`);
     onGone?.(false);
   }
 
   const restore = () =>
     attempt(async () => {
-      const neighbours = kind === "class" ? classes : classSubjects;
-      const clash = findClash(
-        name,
-        neighbours.filter(isActive).map((other) => other.name),
-      );
+      const clash = await classes.restore(kind, id);
       if (clash) {
         return ask({
           title: `Cannot restore ${name}`,
           message: `There is already a ${kind} called “${clash}”. Rename one of them, then restore.`,
         });
       }
-      await markbook.edit((db) => patchEntity(db, kind, id, { archived: false }));
       toast(`Restored ${name}`);
     });
 
   async function remove() {
-    const total = await database.read((db) =>
-      countRecords(db, { classId, subjectId: kind === "subject" ? id : null }),
-    );
+    const total = await records.count({ classId, subjectId: kind === "subject" ? id : null });
     const withSubjects = kind === "class" ? `${counted(classSubjects.length, "subject")} and ` : "";
     const loss = `This also deletes its ${withSubjects}${counted(total, "record")}, and cannot be undone.`;
     const answer = await ask({
@@ -57,7 +49,7 @@ export function useShelving(entry: ClassRoom | Subject, onGone?: (deleted: boole
     });
     if (answer === "Archive instead") await archive();
     if (answer !== "Delete") return;
-    await markbook.edit((db) => removeEntity(db, kind, id));
+    await classes.remove(kind, id);
     toast(`Deleted ${name}`);
     onGone?.(true);
   }

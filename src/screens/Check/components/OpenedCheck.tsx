@@ -7,8 +7,8 @@ import { MarkingBoard } from "@desktally/ui/MarkingBoard";
 import { MarkingCounter } from "@desktally/ui/MarkingCounter";
 import { Screen } from "@desktally/ui/Screen";
 import { useNavigation } from "@react-navigation/native";
-import type { Place } from "../../../hooks/useClasses";
-import { useToday } from "../../../hooks/useTeacher";
+import type { SlotDetails } from "../../../hooks/useClasses";
+import { useToday } from "../../../hooks/useServices";
 import type { OpenCheck } from "../../../state/check";
 import { useCheck } from "../functions/useCheck";
 import { MissingSeats } from "./MissingSeats";
@@ -16,11 +16,11 @@ import { OlderRoster } from "./OlderRoster";
 
 interface Props {
   check: OpenCheck;
-  place: Place;
+  details: SlotDetails;
   date: Day;
 }
 
-export function CheckSheet({ check, place: { classRoom, title }, date }: Props) {
+export function OpenedCheck({ check, details: { classRoom, title }, date }: Props) {
   const navigation = useNavigation();
   const today = useToday();
   const { marking, save } = useCheck(check, title);

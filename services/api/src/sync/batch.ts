@@ -1,0 +1,51 @@
+import { checksumOf } from "@desktally/core/sync/checksum";
+import { parentIds } from "@desktally/core/sync/items";
+import type { StoredItem } from "@desktally/core/sync/merge";
+import type { LockedAccount } from "../store";
+
+/** The part of an account that one push touches, changed in memory and then written at once. */
+export function openBatch(account: LockedAccount) {
+  const items = new Map<string, StoredItem>();
+  const totals = { ...account.totals };
+  const touched = new Set<string>();
+
+  function remove(id: string) {
+    const item = items.get(id);
+    if (!item) return;
+    items.delete(id);
+    touched.add(id);
+    totals.count--;
+    totals.checksum -= checksumOf(item.updatedAt);
+  }
+
+  return {
+    totals,
+    remove,
+    get: (id: string) => items.get(id),
+    childrenOf: (id: string) => [...items.values()].filter((item) => parentIds(item).includes(id)),
+
+    load(stored: StoredItem[]) {
+      for (const item of stored) items.set(item.id, item);
+    },
+
+    put(item: StoredItem) {
+      remove(item.id);
+      items.set(item.id, item);
+      touched.add(item.id);
+      totals.count++;
+      totals.checksum += checksumOf(item.updatedAt);
+    },
+
+    async write(now: number) {
+      if (touched.size === 0) return;
+      const firstCursor = Math.max(now, account.lastCursor) + 1;
+      const changes = [...touched]
+        .flatMap((id) => items.get(id) ?? [])
+        .map((item, index) => ({ item, cursor: firstCursor + index }));
+      const removedIds = [...touched].filter((id) => !items.has(id));
+      await account.write(changes, removedIds, totals);
+    },
+  };
+}
+
+export type Batch = ReturnType<typeof openBatch>;

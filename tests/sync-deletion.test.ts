@@ -1,0 +1,129 @@
+import { shiftDay } from "@desktally/core/days";
+import { recordIdOf } from "@desktally/core/entities";
+import { addSubject, moveEntry } from "../src/db/classes";
+import { listDraftSlots, putDraft } from "../src/db/drafts";
+import { removeEntity } from "../src/db/edits";
+import { moveRecord } from "../src/db/records";
+import { openAccount } from "./support/account";
+import { seedClass } from "./support/classes";
+import { later, recordsOf, syncInTurn, withTwoPhones } from "./support/pair";
+import { loseAnswer } from "./support/phone";
+
+let server, phone, tablet, slot, token;
+withTwoPhones((given) => ({ server, a: phone, b: tablet, slot, token } = given));
+
+const remove = (device, kind) =>
+  device.write((db) =>
+    removeEntity(db, kind, kind === "record" ? recordIdOf(slot) : slot[`${kind}Id`]),
+  );
+const keepDraft = (device) =>
+  device.write((db) =>
+    putDraft(db, { ...slot, date: "2025-01-01", seats: "snnn", startedFrom: null }),
+  );
+const liveOnServer = async () =>
+  (await (await openAccount(server.url, token)).pullAll())
+    .filter(({ deleted }) => !deleted)
+    .map(({ kind }) => kind);
+
+describe.each(["class", "subject"])("a %s", (kind) => {
+  const survivors = kind === "class" ? [] : ["class"];
+
+  test.each(["records", "deletion"])(
+    "stays whole against a deletion that had not seen its records, the %s arriving first",
+    async (first) => {
+      await tablet.save(slot, "llll");
+      await syncInTurn(tablet, phone);
+      await remove(tablet, kind);
+      for (let day = 1; day <= 35; day++)
+        await phone.save({ ...slot, date: shiftDay(slot.date, day) }, "ssnn");
+      await keepDraft(phone);
+      const whole = await phone.holdings();
+
+      await syncInTurn(...(first === "records" ? [phone, tablet, phone] : [tablet, phone, tablet]));
+      for (const device of [phone, tablet]) {
+        expect(await device.holdings()).toEqual(whole);
+        expect(await device.noticeFacts()).toMatchObject([
+          { about: "parentKept", kind, deletedHere: device === tablet },
+        ]);
+      }
+      expect(await phone.read(listDraftSlots)).toHaveLength(1);
+
+      await remove(tablet, kind);
+      await syncInTurn(tablet, phone, tablet);
+      expect([await recordsOf(phone), await liveOnServer()]).toEqual([[], survivors]);
+    },
+  );
+
+  test("is kept for an unfinished check in it, once", async () => {
+    await keepDraft(phone);
+    await remove(tablet, kind);
+    await syncInTurn(tablet, phone, tablet);
+    expect(await phone.read(listDraftSlots)).toHaveLength(1);
+    await remove(tablet, kind);
+    await syncInTurn(tablet, phone);
+    expect([await phone.read(listDraftSlots), await liveOnServer()]).toEqual([[], survivors]);
+  });
+
+  test.each(["syncs", "joins a new cloud copy"])(
+    "stays deleted when a device with old, unchanged copies %s",
+    async (next) => {
+      const nextDay = { ...slot, date: "2025-03-05" };
+      for (const where of [slot, nextDay]) await tablet.save(where, "snnn");
+      await syncInTurn(tablet, phone);
+      await phone.save(nextDay, "ssnn");
+      await remove(phone, "record");
+      await remove(phone, kind);
+      if (next !== "syncs") {
+        token = await phone.sync.startNewCopy();
+        await syncInTurn(phone);
+        await tablet.sync.join(token);
+      }
+      await syncInTurn(phone, tablet, phone);
+      expect([await recordsOf(tablet), await liveOnServer()]).toEqual([[], survivors]);
+      expect([await phone.notices(), await tablet.notices()]).toEqual([[], []]);
+    },
+  );
+});
+
+test("a reorder is no reason to keep a deleted class", async () => {
+  const other = await phone.write((db) => seedClass(db, "8A"));
+  await phone.write((db) => moveEntry(db, other.classId, -1));
+  await remove(tablet, "class");
+  await syncInTurn(phone, tablet, phone);
+  expect((await phone.holdings()).classes).toMatchObject([{ name: "8A" }]);
+});
+
+test("moving a record that was saved under the wrong subject leaves the real one there", async () => {
+  await phone.save(slot, "ssss");
+  await syncInTurn(phone);
+  await later(5000, async () => {
+    await tablet.write((db) => addSubject(db, slot.classId, "Art"));
+    const art = (await tablet.holdings()).subjects.at(-1);
+    await tablet.save(slot, "llnn");
+    await tablet.write((db) =>
+      moveRecord(db, recordIdOf(slot), { ...slot, subjectId: art.id }, null),
+    );
+  });
+  await syncInTurn(tablet, phone);
+  for (const device of [phone, tablet])
+    expect(await recordsOf(device)).toMatchObject([{ seats: "ssss" }, { seats: "llnn" }]);
+});
+
+test.each(["correction", "deletion"])(
+  "a correction outlasts a deletion that had not seen it, the %s arriving first",
+  async (first) => {
+    await phone.save(slot, "snnn");
+    await syncInTurn(phone, tablet);
+    await phone.save(slot, "slnn");
+    if (first === "correction") await syncInTurn(phone);
+    await later(5000, () => remove(tablet, "record"));
+    tablet.around = loseAnswer;
+    await tablet.run();
+    await syncInTurn(phone, tablet, phone);
+    for (const device of [phone, tablet])
+      expect(await recordsOf(device)).toMatchObject([{ seats: "slnn" }]);
+    expect(await tablet.notices()).toEqual([
+      expect.stringContaining("4 March 2025 is still there"),
+    ]);
+  },
+);
