@@ -1,10 +1,10 @@
 import { causeOf } from "@desktally/core/errors";
-import { Loading } from "@desktally/ui/Empty";
-import { Failure } from "@desktally/ui/Failure";
-import { Header } from "@desktally/ui/Header";
-import { OverlayHost } from "@desktally/ui/OverlayHost";
-import { Screen } from "@desktally/ui/Screen";
-import { Shell } from "@desktally/ui/Shell";
+import { Loading } from "@desktally/ui/display/Empty";
+import { Failure } from "@desktally/ui/display/Failure";
+import { Header } from "@desktally/ui/layout/Header";
+import { OverlayHost } from "@desktally/ui/overlays/OverlayHost";
+import { Screen } from "@desktally/ui/layout/Screen";
+import { Shell } from "@desktally/ui/layout/Shell";
 import { QueryClientProvider, useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { ServicesContext } from "./src/hooks/useServices";

@@ -1,21 +1,21 @@
-import { OverlayHost } from "@desktally/ui/OverlayHost";
-import { Shell } from "@desktally/ui/Shell";
+import { OverlayHost } from "@desktally/ui/overlays/OverlayHost";
+import { Shell } from "@desktally/ui/layout/Shell";
 import { useEffect, useState } from "react";
-import { VisitContext } from "./src/hooks/useVisit";
+import { SessionContext } from "./src/hooks/useSession";
 import { Navigator } from "./src/navigation/Navigator";
-import { createVisit } from "./src/state/visit";
+import { createSession } from "./src/state/session";
 import type { Device } from "./src/types/device";
 
 export function App({ device }: { device: Device }) {
-  const [visit] = useState(() => createVisit(device));
-  useEffect(() => visit.start(), [visit]);
+  const [session] = useState(() => createSession(device));
+  useEffect(() => session.start(), [session]);
   return (
     <Shell>
-      <VisitContext value={visit}>
+      <SessionContext value={session}>
         <OverlayHost>
           <Navigator />
         </OverlayHost>
-      </VisitContext>
+      </SessionContext>
     </Shell>
   );
 }

@@ -1,5 +1,5 @@
 import { isDay, type Day } from "@desktally/core/days";
-import { Button } from "@desktally/ui/Button";
+import { Button } from "@desktally/ui/controls/Button";
 import { usePalette, useScheme } from "@desktally/ui/theme";
 import { radius, space } from "@desktally/ui/tokens";
 import { useState } from "react";

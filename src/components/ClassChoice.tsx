@@ -1,7 +1,7 @@
 import type { ClassRoom } from "@desktally/core/entities";
-import { Card } from "@desktally/ui/Card";
-import { Labelled } from "@desktally/ui/Labelled";
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { Card } from "@desktally/ui/display/Card";
+import { Labelled } from "@desktally/ui/controls/Labelled";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { ClassRow, describeClass } from "./ClassRow";
 
 interface Props {

@@ -1,7 +1,7 @@
 import { dayOf, formatDay } from "@desktally/core/days";
 import type { ClassRoom } from "@desktally/core/entities";
 import { describeRoster } from "@desktally/core/phrases";
-import { Row } from "@desktally/ui/Row";
+import { Row } from "@desktally/ui/controls/Row";
 import { CLASS_TONES } from "@desktally/ui/tokens";
 
 /** An archived class shows when it began, since several years' classes may share its name. */

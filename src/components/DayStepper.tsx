@@ -1,11 +1,11 @@
 import { describeDay, formatDay, shiftDay, shiftMonth, type Day } from "@desktally/core/days";
-import { Card } from "@desktally/ui/Card";
-import { Icon } from "@desktally/ui/Icon";
-import { IconButton } from "@desktally/ui/IconButton";
-import { Text } from "@desktally/ui/Text";
+import { Card } from "@desktally/ui/display/Card";
+import { Icon } from "@desktally/ui/display/Icon";
+import { IconButton } from "@desktally/ui/controls/IconButton";
+import { Text } from "@desktally/ui/display/Text";
 import { size, space } from "@desktally/ui/tokens";
-import { Touch } from "@desktally/ui/Touch";
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { Touch } from "@desktally/ui/controls/Touch";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { StyleSheet } from "react-native";
 import { useServices, useToday } from "../hooks/useServices";
 

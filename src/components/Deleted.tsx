@@ -1,6 +1,6 @@
-import { Empty } from "@desktally/ui/Empty";
-import { Header } from "@desktally/ui/Header";
-import { Screen } from "@desktally/ui/Screen";
+import { Empty } from "@desktally/ui/display/Empty";
+import { Header } from "@desktally/ui/layout/Header";
+import { Screen } from "@desktally/ui/layout/Screen";
 import { useNavigation } from "@react-navigation/native";
 
 /** Takes the place of a screen whose class or subject was deleted while it was open. */

@@ -1,5 +1,5 @@
-import { Loading } from "@desktally/ui/Empty";
-import { Failure } from "@desktally/ui/Failure";
+import { Loading } from "@desktally/ui/display/Empty";
+import { Failure } from "@desktally/ui/display/Failure";
 import type { Loaded } from "../hooks/queries";
 
 /** Stands in for a query's result while it loads, or after it failed. */

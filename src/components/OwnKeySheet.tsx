@@ -1,7 +1,7 @@
 import { formatRecoveryKey } from "@desktally/core/sync/token";
-import { Button } from "@desktally/ui/Button";
-import { Text } from "@desktally/ui/Text";
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { Button } from "@desktally/ui/controls/Button";
+import { Text } from "@desktally/ui/display/Text";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useAttempt } from "../hooks/useAttempt";
 import { useCopy } from "../hooks/useCopy";
 import type { Sync } from "../state/sync/sync";

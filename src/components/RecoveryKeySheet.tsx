@@ -1,9 +1,9 @@
 import { listNames } from "@desktally/core/phrases";
 import { parseRecoveryKey, TOKEN_LENGTH } from "@desktally/core/sync/token";
-import { Button } from "@desktally/ui/Button";
-import { Field } from "@desktally/ui/Field";
-import { Text } from "@desktally/ui/Text";
-import { useDismissGuard, useOverlays } from "@desktally/ui/useOverlays";
+import { Button } from "@desktally/ui/controls/Button";
+import { Field } from "@desktally/ui/controls/Field";
+import { Text } from "@desktally/ui/display/Text";
+import { useDismissGuard, useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useFormik } from "formik";
 import { useAttempt } from "../hooks/useAttempt";
 import type { Sync } from "../state/sync/sync";

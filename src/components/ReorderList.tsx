@@ -1,6 +1,6 @@
 import { isActive } from "@desktally/core/entities";
-import { IconButton } from "@desktally/ui/IconButton";
-import { Row } from "@desktally/ui/Row";
+import { IconButton } from "@desktally/ui/controls/IconButton";
+import { Row } from "@desktally/ui/controls/Row";
 import { useAttempt } from "../hooks/useAttempt";
 import { useClass, useClasses } from "../hooks/useClasses";
 import { useServices } from "../hooks/useServices";

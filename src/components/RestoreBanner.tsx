@@ -1,4 +1,4 @@
-import { Banner } from "@desktally/ui/Banner";
+import { Banner } from "@desktally/ui/display/Banner";
 import { useSyncSummary } from "../hooks/queries";
 import { useSyncState } from "../hooks/useSyncState";
 

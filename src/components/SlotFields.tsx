@@ -1,5 +1,5 @@
 import type { Slot, Subject } from "@desktally/core/entities";
-import { Labelled } from "@desktally/ui/Labelled";
+import { Labelled } from "@desktally/ui/controls/Labelled";
 import { DayStepper } from "./DayStepper";
 import { SubjectChoices } from "./SubjectChoices";
 

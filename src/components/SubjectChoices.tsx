@@ -1,5 +1,5 @@
 import type { Subject } from "@desktally/core/entities";
-import { ChipChoices } from "@desktally/ui/Choices";
+import { ChipChoices } from "@desktally/ui/controls/Choices";
 
 interface Props<Value> {
   subjects: readonly Subject[];

@@ -1,9 +1,9 @@
 import { MAX_SUBJECT_NAME } from "@desktally/core/limits";
 import { freshNames, visibleLength } from "@desktally/core/names";
-import { Chip } from "@desktally/ui/Chip";
-import { Field } from "@desktally/ui/Field";
-import { Inline, Stack } from "@desktally/ui/Layout";
-import { Text } from "@desktally/ui/Text";
+import { Chip } from "@desktally/ui/controls/Chip";
+import { Field } from "@desktally/ui/controls/Field";
+import { Inline, Stack } from "@desktally/ui/layout/Layout";
+import { Text } from "@desktally/ui/display/Text";
 import type { ComponentProps } from "react";
 import { useClasses } from "../hooks/useClasses";
 

@@ -1,10 +1,10 @@
 import { isActive, type Subject } from "@desktally/core/entities";
 import { subjectForm } from "@desktally/core/forms";
 import { nameKey, tidyName } from "@desktally/core/names";
-import { Button } from "@desktally/ui/Button";
-import { Inline } from "@desktally/ui/Layout";
-import { Text } from "@desktally/ui/Text";
-import { useDismissGuard, useOverlays } from "@desktally/ui/useOverlays";
+import { Button } from "@desktally/ui/controls/Button";
+import { Inline } from "@desktally/ui/layout/Layout";
+import { Text } from "@desktally/ui/display/Text";
+import { useDismissGuard, useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useFormik } from "formik";
 import { useRef } from "react";
 import { useAttempt } from "../hooks/useAttempt";

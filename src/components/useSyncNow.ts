@@ -1,4 +1,4 @@
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useAttempt } from "../hooks/useAttempt";
 import type { Sync } from "../state/sync/sync";
 import { useRecoveryKeySheet } from "./RecoveryKeySheet";

@@ -1,5 +1,5 @@
-import { recordsToCsv } from "@desktally/core/csv";
-import { csvFileName } from "@desktally/core/file-name";
+import { recordsToCsv } from "@desktally/core/export/csv";
+import { csvFileName } from "@desktally/core/export/file-name";
 import { listClassesAndSubjects } from "./classes";
 import type { Db } from "./database";
 import { requireEntity } from "./edits";

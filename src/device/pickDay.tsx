@@ -1,5 +1,5 @@
 import { dayOf, noonOf, type Day } from "@desktally/core/days";
-import { Button } from "@desktally/ui/Button";
+import { Button } from "@desktally/ui/controls/Button";
 import { usePalette, useScheme } from "@desktally/ui/theme";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState } from "react";

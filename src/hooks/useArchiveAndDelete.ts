@@ -1,6 +1,6 @@
 import type { ClassRoom, Subject } from "@desktally/core/entities";
 import { counted } from "@desktally/core/phrases";
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useAttempt } from "./useAttempt";
 import { useClass } from "./useClasses";
 import { useServices } from "./useServices";

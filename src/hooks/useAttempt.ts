@@ -1,4 +1,4 @@
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useState } from "react";
 import { explainError } from "../wording/errors";
 

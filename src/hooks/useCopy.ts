@@ -1,4 +1,4 @@
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { setStringAsync } from "expo-clipboard";
 
 export function useCopy() {

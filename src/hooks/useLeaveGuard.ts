@@ -1,4 +1,4 @@
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 

@@ -1,5 +1,5 @@
-import { TapShield } from "@desktally/ui/TapShield";
-import { useStackOptions } from "@desktally/ui/useStackOptions";
+import { TapShield } from "@desktally/ui/overlays/TapShield";
+import { useStackOptions } from "@desktally/ui/layout/useStackOptions";
 import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { Archive } from "../screens/Archive";

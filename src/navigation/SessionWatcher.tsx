@@ -1,7 +1,7 @@
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { StackActions, type NavigationContainerRef } from "@react-navigation/native";
 import { useEffect } from "react";
-import { StayAwake } from "@desktally/ui/StayAwake";
+import { StayAwake } from "@desktally/ui/layout/StayAwake";
 import { useHelperSession, useServices } from "../hooks/useServices";
 import { isLive } from "../state/session";
 import type { Routes } from "../types/routes";

@@ -1,5 +1,5 @@
 import type { Day } from "@desktally/core/days";
-import type { Overlays } from "@desktally/ui/useOverlays";
+import type { Overlays } from "@desktally/ui/overlays/useOverlays";
 import type { SQLiteDatabase } from "expo-sqlite";
 
 type SecretName = "syncToken" | "relayToken";

@@ -1,5 +1,5 @@
-import { OverlayHost } from "@desktally/ui/OverlayHost";
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { OverlayHost } from "@desktally/ui/overlays/OverlayHost";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { act, fireEventAsync, renderHook, screen } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
 import { addNetworkStateListener } from "expo-network";

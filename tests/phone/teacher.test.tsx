@@ -4,7 +4,7 @@ import { selectionAsync } from "expo-haptics";
 import { openDatabaseAsync } from "expo-sqlite";
 import { BackHandler, Platform } from "react-native";
 import "../../index";
-import { Touch } from "../../packages/ui/src/Touch";
+import { Touch } from "../../packages/ui/src/controls/Touch";
 import { openDatabase } from "../../src/db/database";
 import { listRecords } from "../../src/db/records";
 import { seedClass } from "../support/classes";
@@ -13,8 +13,8 @@ import { openTestSqlite } from "../support/sqlite";
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock("expo-haptics", () => ({ selectionAsync: jest.fn(async () => {}) }));
-jest.mock("../../packages/ui/src/Touch", () => ({
-  Touch: jest.fn(jest.requireActual("../../packages/ui/src/Touch").Touch),
+jest.mock("../../packages/ui/src/controls/Touch", () => ({
+  Touch: jest.fn(jest.requireActual("../../packages/ui/src/controls/Touch").Touch),
 }));
 
 const [[Root]] = registerRootComponent.mock.calls;

@@ -7,13 +7,13 @@ import type { Seats } from "@desktally/core/seats";
 const REPEAT_MS = 1500;
 
 /** A typed code, or everything that the QR code holds. */
-export type Ticket = Pick<Invitation, "code"> & Partial<Invitation>;
+export type CodeOrInvitation = Pick<Invitation, "code"> & Partial<Invitation>;
 
 interface Options {
   apiUrl: string;
   deviceId: string;
   deviceName: string;
-  ticket: Ticket;
+  invitation: CodeOrInvitation;
   onReady(sessionId: string, expiresAt: number): void;
   onChange(state: GuestState): void;
   onDrop(): void;
@@ -25,7 +25,7 @@ export function joinOverRelay({
   apiUrl,
   deviceId,
   deviceName,
-  ticket,
+  invitation,
   onReady,
   onChange,
   onDrop,
@@ -34,8 +34,8 @@ export function joinOverRelay({
   let hello: ClientFrame = {
     type: "enter",
     deviceId,
-    code: ticket.code,
-    sessionId: ticket.sessionId,
+    code: invitation.code,
+    sessionId: invitation.sessionId,
   };
   let guest: Guest | undefined;
 
@@ -47,7 +47,7 @@ export function joinOverRelay({
       guest ??= createGuest({
         sessionId,
         deviceName,
-        teacherKey: ticket.teacherKey,
+        teacherKey: invitation.teacherKey,
         send: (data) => link.send({ type: "data", data }),
         onChange,
       });

@@ -1,15 +1,15 @@
-import { Countdown } from "@desktally/ui/Countdown";
-import { Inline } from "@desktally/ui/Layout";
-import { StayAwake } from "@desktally/ui/StayAwake";
-import { Text } from "@desktally/ui/Text";
-import { useAnnounce } from "@desktally/ui/useAnnounce";
+import { Countdown } from "@desktally/ui/display/Countdown";
+import { Inline } from "@desktally/ui/layout/Layout";
+import { StayAwake } from "@desktally/ui/layout/StayAwake";
+import { Text } from "@desktally/ui/display/Text";
+import { useAnnounce } from "@desktally/ui/display/useAnnounce";
 import { StyleSheet } from "react-native";
-import { useVisitState } from "../hooks/useVisit";
+import { useSessionState } from "../hooks/useSession";
 
 /** The connection and the time left, on one line so that a drop moves no seat. */
 export function LinkStatus() {
-  const connected = useVisitState((state) => state.connected);
-  const room = useVisitState((state) => state.room);
+  const connected = useSessionState((state) => state.connected);
+  const room = useSessionState((state) => state.room);
   useAnnounce(!connected && "Reconnecting");
   return (
     <Inline spread>

@@ -1,8 +1,8 @@
-import { TapShield } from "@desktally/ui/TapShield";
-import { useStackOptions } from "@desktally/ui/useStackOptions";
+import { TapShield } from "@desktally/ui/overlays/TapShield";
+import { useStackOptions } from "@desktally/ui/layout/useStackOptions";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useVisitState } from "../hooks/useVisit";
+import { useSessionState } from "../hooks/useSession";
 import { Count } from "../screens/Count";
 import { Done } from "../screens/Done";
 import { Join } from "../screens/Join";
@@ -12,7 +12,7 @@ const Stack = createNativeStackNavigator();
 
 /** The session decides which one screen exists, so there is no way back to a count that was sent. */
 export function Navigator() {
-  const step = useVisitState((state) => state.step);
+  const step = useSessionState((state) => state.step);
   return (
     <NavigationContainer documentTitle={{ enabled: false }}>
       <Stack.Navigator

@@ -3,12 +3,12 @@ import Papa from "papaparse";
 import { anySeats, fc } from "../../../tests/support/properties";
 import names from "../../../tests/fixtures/export-names.json";
 import sample from "../../../tests/fixtures/export-sample.json";
-import { recordsToCsv } from "../src/csv";
-import { csvFileName } from "../src/file-name";
+import { recordsToCsv } from "../src/export/csv";
+import { csvFileName } from "../src/export/file-name";
 import { tidyName } from "../src/names";
 import { seatNumbers } from "../src/roster";
 import { packSeats } from "../src/seats";
-import { keepAsText } from "../src/spreadsheet";
+import { keepAsText } from "../src/export/spreadsheet";
 
 const anyName = fc
   .oneof(fc.string({ maxLength: 30 }), fc.string({ unit: "grapheme", maxLength: 30, size: "max" }))

@@ -1,7 +1,7 @@
-import { Group } from "@desktally/ui/Card";
-import { Empty } from "@desktally/ui/Empty";
-import { Header } from "@desktally/ui/Header";
-import { Screen } from "@desktally/ui/Screen";
+import { Group } from "@desktally/ui/display/Card";
+import { Empty } from "@desktally/ui/display/Empty";
+import { Header } from "@desktally/ui/layout/Header";
+import { Screen } from "@desktally/ui/layout/Screen";
 import { ClassRow } from "../../components/ClassRow";
 import { useClasses } from "../../hooks/useClasses";
 import type { RouteProps } from "../../types/routes";

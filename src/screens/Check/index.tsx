@@ -1,5 +1,5 @@
-import { Header } from "@desktally/ui/Header";
-import { Screen } from "@desktally/ui/Screen";
+import { Header } from "@desktally/ui/layout/Header";
+import { Screen } from "@desktally/ui/layout/Screen";
 import { Deleted } from "../../components/Deleted";
 import { LoadingOrFailed } from "../../components/LoadingOrFailed";
 import { useOpenCheck } from "../../hooks/queries";

@@ -1,11 +1,11 @@
 import type { Day } from "@desktally/core/days";
 import { isActive } from "@desktally/core/entities";
 import { describeRoster } from "@desktally/core/phrases";
-import { Button } from "@desktally/ui/Button";
-import { Header } from "@desktally/ui/Header";
-import { IconButton } from "@desktally/ui/IconButton";
-import { Inline } from "@desktally/ui/Layout";
-import { Screen } from "@desktally/ui/Screen";
+import { Button } from "@desktally/ui/controls/Button";
+import { Header } from "@desktally/ui/layout/Header";
+import { IconButton } from "@desktally/ui/controls/IconButton";
+import { Inline } from "@desktally/ui/layout/Layout";
+import { Screen } from "@desktally/ui/layout/Screen";
 import { useState } from "react";
 import { DayStepper } from "../../components/DayStepper";
 import { Deleted } from "../../components/Deleted";

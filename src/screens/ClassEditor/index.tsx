@@ -1,9 +1,9 @@
 import { MAX_CLASS_NAME } from "@desktally/core/limits";
 import { visibleLength } from "@desktally/core/names";
-import { Button } from "@desktally/ui/Button";
-import { Field } from "@desktally/ui/Field";
-import { Header } from "@desktally/ui/Header";
-import { Screen } from "@desktally/ui/Screen";
+import { Button } from "@desktally/ui/controls/Button";
+import { Field } from "@desktally/ui/controls/Field";
+import { Header } from "@desktally/ui/layout/Header";
+import { Screen } from "@desktally/ui/layout/Screen";
 import { useRef } from "react";
 import type { ScrollView } from "react-native";
 import { Deleted } from "../../components/Deleted";

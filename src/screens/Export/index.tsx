@@ -1,10 +1,10 @@
 import { counted } from "@desktally/core/phrases";
-import { Button } from "@desktally/ui/Button";
-import { Segmented } from "@desktally/ui/Choices";
-import { Header } from "@desktally/ui/Header";
-import { Labelled } from "@desktally/ui/Labelled";
-import { Screen } from "@desktally/ui/Screen";
-import { Text } from "@desktally/ui/Text";
+import { Button } from "@desktally/ui/controls/Button";
+import { Segmented } from "@desktally/ui/controls/Choices";
+import { Header } from "@desktally/ui/layout/Header";
+import { Labelled } from "@desktally/ui/controls/Labelled";
+import { Screen } from "@desktally/ui/layout/Screen";
+import { Text } from "@desktally/ui/display/Text";
 import { ClassChoice } from "../../components/ClassChoice";
 import { MonthStepper, RangeEndStepper } from "../../components/DayStepper";
 import { Deleted } from "../../components/Deleted";

@@ -1,7 +1,7 @@
-import { Button } from "@desktally/ui/Button";
-import { Empty } from "@desktally/ui/Empty";
-import { Header } from "@desktally/ui/Header";
-import { Screen } from "@desktally/ui/Screen";
+import { Button } from "@desktally/ui/controls/Button";
+import { Empty } from "@desktally/ui/display/Empty";
+import { Header } from "@desktally/ui/layout/Header";
+import { Screen } from "@desktally/ui/layout/Screen";
 import { useState } from "react";
 import { useHelperSession, useServices } from "../../hooks/useServices";
 import { isLive } from "../../state/session";

@@ -1,8 +1,8 @@
 import { monthAround } from "@desktally/core/days";
-import { Chip } from "@desktally/ui/Chip";
-import { Empty } from "@desktally/ui/Empty";
-import { Header } from "@desktally/ui/Header";
-import { bodyLayout, Screen } from "@desktally/ui/Screen";
+import { Chip } from "@desktally/ui/controls/Chip";
+import { Empty } from "@desktally/ui/display/Empty";
+import { Header } from "@desktally/ui/layout/Header";
+import { bodyLayout, Screen } from "@desktally/ui/layout/Screen";
 import { useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { MonthStepper } from "../../components/DayStepper";

@@ -1,9 +1,9 @@
 import { dotted } from "@desktally/core/phrases";
-import { Button } from "@desktally/ui/Button";
-import { Empty } from "@desktally/ui/Empty";
-import { Header } from "@desktally/ui/Header";
-import { Screen } from "@desktally/ui/Screen";
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { Button } from "@desktally/ui/controls/Button";
+import { Empty } from "@desktally/ui/display/Empty";
+import { Header } from "@desktally/ui/layout/Header";
+import { Screen } from "@desktally/ui/layout/Screen";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useState } from "react";
 import { LoadingOrFailed } from "../../components/LoadingOrFailed";
 import { useRecords } from "../../hooks/queries";

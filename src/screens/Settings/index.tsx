@@ -1,8 +1,8 @@
-import { Group } from "@desktally/ui/Card";
-import { Header } from "@desktally/ui/Header";
-import { Row } from "@desktally/ui/Row";
-import { Screen } from "@desktally/ui/Screen";
-import { Text } from "@desktally/ui/Text";
+import { Group } from "@desktally/ui/display/Card";
+import { Header } from "@desktally/ui/layout/Header";
+import { Row } from "@desktally/ui/controls/Row";
+import { Screen } from "@desktally/ui/layout/Screen";
+import { Text } from "@desktally/ui/display/Text";
 import { expo } from "../../../app.json";
 import { useServices } from "../../hooks/useServices";
 import type { RouteProps } from "../../types/routes";

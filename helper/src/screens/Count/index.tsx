@@ -2,23 +2,26 @@ import { formatDay } from "@desktally/core/days";
 import type { Grant } from "@desktally/core/pairing/messages";
 import { describeRest, describeScore, dotted } from "@desktally/core/phrases";
 import { blankSeats } from "@desktally/core/seats";
-import { Button } from "@desktally/ui/Button";
-import { Header } from "@desktally/ui/Header";
-import { MarkingActions } from "@desktally/ui/MarkingActions";
-import { MarkingBoard } from "@desktally/ui/MarkingBoard";
-import { MarkingCounter } from "@desktally/ui/MarkingCounter";
-import { Screen } from "@desktally/ui/Screen";
-import { useMarking } from "@desktally/ui/useMarking";
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { Button } from "@desktally/ui/controls/Button";
+import { Header } from "@desktally/ui/layout/Header";
+import { MarkingActions } from "@desktally/ui/seats/MarkingActions";
+import { MarkingBoard } from "@desktally/ui/seats/MarkingBoard";
+import { MarkingCounter } from "@desktally/ui/seats/MarkingCounter";
+import { Screen } from "@desktally/ui/layout/Screen";
+import { useMarking } from "@desktally/ui/seats/useMarking";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useEffect } from "react";
 import { LinkStatus } from "../../components/LinkStatus";
 import { useSystemBack } from "../../hooks/useSystemBack";
-import { useVisit } from "../../hooks/useVisit";
+import { useSession } from "../../hooks/useSession";
 
 export function Count({ grant }: { grant: Grant }) {
-  const visit = useVisit();
+  const session = useSession();
   const { ask, dismissAll } = useOverlays();
-  const marking = useMarking({ initial: visit.keptSeats() ?? blankSeats(grant), keep: visit.keep });
+  const marking = useMarking({
+    initial: session.keptSeats() ?? blankSeats(grant),
+    keep: session.keep,
+  });
   // The session can end under an open question, which then has nothing left to ask about.
   useEffect(() => dismissAll, [dismissAll]);
 
@@ -33,7 +36,7 @@ export function Count({ grant }: { grant: Grant }) {
         cancel: "Keep counting",
       })
     )
-      visit.submit(seats);
+      session.submit(seats);
   }
 
   async function leave() {
@@ -47,7 +50,7 @@ export function Count({ grant }: { grant: Grant }) {
         cancel: "Keep counting",
       })
     )
-      visit.leave();
+      session.leave();
   }
 
   useSystemBack(leave);

@@ -1,15 +1,15 @@
 import type { GuestState } from "@desktally/core/pairing/guest";
 import { describeScore, dotted } from "@desktally/core/phrases";
-import { Button } from "@desktally/ui/Button";
-import { Empty } from "@desktally/ui/Empty";
-import { Header } from "@desktally/ui/Header";
-import { Screen } from "@desktally/ui/Screen";
+import { Button } from "@desktally/ui/controls/Button";
+import { Empty } from "@desktally/ui/display/Empty";
+import { Header } from "@desktally/ui/layout/Header";
+import { Screen } from "@desktally/ui/layout/Screen";
 import { LinkStatus } from "../../components/LinkStatus";
-import { useVisit } from "../../hooks/useVisit";
+import { useSession } from "../../hooks/useSession";
 
 /** Says "Submitted" only once the teacher's app has stored the count. */
 export function Done({ phase, grant, seats }: Extract<GuestState, { seats: string }>) {
-  const { leave } = useVisit();
+  const { leave } = useSession();
   return (
     <Screen
       header={

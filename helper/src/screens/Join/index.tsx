@@ -1,19 +1,19 @@
 import { parseCode } from "@desktally/core/pairing/invitation";
-import { Banner } from "@desktally/ui/Banner";
-import { Button } from "@desktally/ui/Button";
-import { Field } from "@desktally/ui/Field";
-import { Header } from "@desktally/ui/Header";
-import { Screen } from "@desktally/ui/Screen";
+import { Banner } from "@desktally/ui/display/Banner";
+import { Button } from "@desktally/ui/controls/Button";
+import { Field } from "@desktally/ui/controls/Field";
+import { Header } from "@desktally/ui/layout/Header";
+import { Screen } from "@desktally/ui/layout/Screen";
 import { space, typeScale } from "@desktally/ui/tokens";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { useVisit, useVisitState } from "../../hooks/useVisit";
+import { useSession, useSessionState } from "../../hooks/useSession";
 import { Scanner } from "./components/Scanner";
 import { ENDINGS } from "./functions/endings";
 
 export function Join() {
-  const { join } = useVisit();
-  const { step, ending, kept } = useVisitState((state) => state);
+  const { join } = useSession();
+  const { step, ending, kept } = useSessionState((state) => state);
   const [typed, setTyped] = useState("");
   const [malformed, setMalformed] = useState<string>();
 

@@ -1,14 +1,14 @@
-import { Button } from "@desktally/ui/Button";
-import { Empty } from "@desktally/ui/Empty";
-import { Header } from "@desktally/ui/Header";
-import { Screen } from "@desktally/ui/Screen";
-import { Text } from "@desktally/ui/Text";
+import { Button } from "@desktally/ui/controls/Button";
+import { Empty } from "@desktally/ui/display/Empty";
+import { Header } from "@desktally/ui/layout/Header";
+import { Screen } from "@desktally/ui/layout/Screen";
+import { Text } from "@desktally/ui/display/Text";
 import { LinkStatus } from "../../components/LinkStatus";
 import { useSystemBack } from "../../hooks/useSystemBack";
-import { useVisit } from "../../hooks/useVisit";
+import { useSession } from "../../hooks/useSession";
 
 export function Waiting({ check }: { check: string | null }) {
-  const { leave } = useVisit();
+  const { leave } = useSession();
   useSystemBack(leave);
   return (
     <Screen

@@ -33,7 +33,7 @@ export type ClientFrame = Tagged<typeof CLIENT_FRAMES>;
 
 export const readClientFrame = (text: string) => readTagged(CLIENT_FRAMES, () => text);
 
-export type Farewell =
+export type ByeReason =
   | "unknownAccount"
   | "codeTaken"
   | "notYours"
@@ -49,4 +49,4 @@ export type RelayFrame =
   | { type: "data"; data: string; peer?: string }
   | { type: "pong" }
   | { type: "teacherBack" }
-  | { type: "bye"; reason: Farewell };
+  | { type: "bye"; reason: ByeReason };

@@ -1,4 +1,4 @@
-import type { ClientFrame, Farewell, RelayFrame } from "./frames";
+import type { ClientFrame, ByeReason, RelayFrame } from "./frames";
 
 const RECONNECT_MS = 1000;
 const PING_MS = 3000;
@@ -7,7 +7,7 @@ const MISSED_PINGS = 3;
 
 export const relayAddress = (apiUrl: string) => `${apiUrl.replace(/^http/, "ws")}/relay`;
 
-export type LinkEnding = Farewell | "unreachable";
+export type LinkEnding = ByeReason | "unreachable";
 
 interface LinkOptions {
   url: string;

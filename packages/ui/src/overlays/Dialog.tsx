@@ -1,7 +1,7 @@
 import { ScrollView } from "react-native";
-import { Button } from "../Button";
-import { Stack } from "../Layout";
-import { Text } from "../Text";
+import { Button } from "../controls/Button";
+import { Stack } from "../layout/Layout";
+import { Text } from "../display/Text";
 import { themed } from "../theme";
 import { radius, space } from "../tokens";
 import { Entrance } from "./Entrance";

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Header } from "../Header";
-import { IconButton } from "../IconButton";
-import { bodyLayout } from "../Screen";
+import { Header } from "../layout/Header";
+import { IconButton } from "../controls/IconButton";
+import { bodyLayout } from "../layout/Screen";
 import { themed } from "../theme";
 import { radius, size, space } from "../tokens";
 import { Entrance } from "./Entrance";

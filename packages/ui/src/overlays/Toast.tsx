@@ -1,10 +1,10 @@
 import { useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Text } from "../Text";
+import { Text } from "../display/Text";
 import { themed } from "../theme";
 import { radius, space } from "../tokens";
-import { useAnnounce } from "../useAnnounce";
+import { useAnnounce } from "../display/useAnnounce";
 import { Entrance } from "./Entrance";
 
 const VISIBLE_MS = 3000;

@@ -1,7 +1,7 @@
 import { createContext, type ReactNode } from "react";
 import { createStore } from "zustand";
-import type { IconName } from "../Icon";
-import { Row } from "../Row";
+import type { IconName } from "../display/Icon";
+import { Row } from "../controls/Row";
 import type { Tone } from "../tokens";
 import { Dialog, type Question } from "./Dialog";
 import { Sheet } from "./Sheet";

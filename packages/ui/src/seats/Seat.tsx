@@ -2,11 +2,11 @@ import { STATE_WORDS } from "@desktally/core/phrases";
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { memo } from "react";
 import { View } from "react-native";
-import { Icon } from "../Icon";
-import { Text } from "../Text";
+import { Icon } from "../display/Icon";
+import { Text } from "../display/Text";
 import { themed } from "../theme";
 import { radius, wash, type Tone } from "../tokens";
-import { Touch } from "../Touch";
+import { Touch } from "../controls/Touch";
 import { MARKS, type SeatLook } from "./looks";
 
 const HOLD_MS = 350;

@@ -1,5 +1,5 @@
 import type { SeatState } from "@desktally/core/seats";
-import type { IconName } from "../Icon";
+import type { IconName } from "../display/Icon";
 import type { Tone } from "../tokens";
 
 /** `active` is a seat in the class editor, where there are no marks. */

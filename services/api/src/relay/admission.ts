@@ -3,7 +3,7 @@ import {
   MAX_WRONG_CODES,
   SESSION_MS,
   type ClientFrame,
-  type Farewell,
+  type ByeReason,
 } from "@desktally/core/pairing/frames";
 import { isId } from "@desktally/core/text-schemas";
 import { Mutex } from "async-mutex";
@@ -50,7 +50,7 @@ export function createAdmission({ store, now }: ServerOptions) {
   async function host(
     { token, code, resume }: Frame<"host">,
     id: string,
-  ): Promise<Member | Farewell> {
+  ): Promise<Member | ByeReason> {
     const accountId = await store.accountFor(digestOf(token));
     if (!accountId) return "unknownAccount";
     const existing = await store.findRoom("id", id);
@@ -67,7 +67,7 @@ export function createAdmission({ store, now }: ServerOptions) {
   async function enter(
     { deviceId, code, sessionId }: Frame<"enter">,
     from: string,
-  ): Promise<Member | Farewell> {
+  ): Promise<Member | ByeReason> {
     const [device, address] = [digestOf(deviceId), digestOf(from)];
     const failures = await store.failuresOf(device, address, now());
     const fromAddress = failures.filter((failure) => failure.address === address);
@@ -101,7 +101,7 @@ export function createAdmission({ store, now }: ServerOptions) {
       .finally(() => turn.isLocked() || turns.delete(address));
   }
 
-  async function resume({ sessionId, resumeToken }: Frame<"resume">): Promise<Member | Farewell> {
+  async function resume({ sessionId, resumeToken }: Frame<"resume">): Promise<Member | ByeReason> {
     const room = await store.findRoom("id", sessionId);
     if (!room) return "closed";
     const member = helperIn(room, resumeToken.split(".")[0]!);
@@ -113,7 +113,7 @@ export function createAdmission({ store, now }: ServerOptions) {
   async function admit(
     frame: ClientFrame,
     { address, sessionId }: Caller,
-  ): Promise<Member | Farewell> {
+  ): Promise<Member | ByeReason> {
     if (frame.type === "host" && sessionId && isId(sessionId)) return host(frame, sessionId);
     if (frame.type === "enter") return enterInTurn(frame, address);
     return frame.type === "resume" ? resume(frame) : "malformed";

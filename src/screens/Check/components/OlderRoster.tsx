@@ -1,9 +1,9 @@
 import { describeRoster, nameSeats, STATE_WORDS } from "@desktally/core/phrases";
 import type { Roster } from "@desktally/core/roster";
 import { blankSeats, differingSeats, reseat, STATUSES, unmarked } from "@desktally/core/seats";
-import { Banner } from "@desktally/ui/Banner";
-import type { Marking } from "@desktally/ui/useMarking";
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { Banner } from "@desktally/ui/display/Banner";
+import type { Marking } from "@desktally/ui/seats/useMarking";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useStore } from "zustand";
 
 const ADOPT = "Use current roster";

@@ -1,11 +1,11 @@
 import { describeDay, type Day } from "@desktally/core/days";
-import { Banner } from "@desktally/ui/Banner";
-import { Button } from "@desktally/ui/Button";
-import { Header } from "@desktally/ui/Header";
-import { MarkingActions } from "@desktally/ui/MarkingActions";
-import { MarkingBoard } from "@desktally/ui/MarkingBoard";
-import { MarkingCounter } from "@desktally/ui/MarkingCounter";
-import { Screen } from "@desktally/ui/Screen";
+import { Banner } from "@desktally/ui/display/Banner";
+import { Button } from "@desktally/ui/controls/Button";
+import { Header } from "@desktally/ui/layout/Header";
+import { MarkingActions } from "@desktally/ui/seats/MarkingActions";
+import { MarkingBoard } from "@desktally/ui/seats/MarkingBoard";
+import { MarkingCounter } from "@desktally/ui/seats/MarkingCounter";
+import { Screen } from "@desktally/ui/layout/Screen";
 import { useNavigation } from "@react-navigation/native";
 import type { SlotDetails } from "../../../hooks/useClasses";
 import { useToday } from "../../../hooks/useServices";

@@ -1,7 +1,7 @@
 import type { CheckRecord } from "@desktally/core/entities";
 import { describeScore } from "@desktally/core/phrases";
-import { useMarking } from "@desktally/ui/useMarking";
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { useMarking } from "@desktally/ui/seats/useMarking";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useEffect, useEffectEvent } from "react";
 import { useStore } from "zustand";
 import { useAttempt } from "../../../hooks/useAttempt";

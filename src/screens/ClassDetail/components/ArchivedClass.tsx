@@ -1,7 +1,7 @@
 import type { ClassRoom } from "@desktally/core/entities";
-import { Button } from "@desktally/ui/Button";
-import { Empty } from "@desktally/ui/Empty";
-import { Screen } from "@desktally/ui/Screen";
+import { Button } from "@desktally/ui/controls/Button";
+import { Empty } from "@desktally/ui/display/Empty";
+import { Screen } from "@desktally/ui/layout/Screen";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useAttempt } from "../../../hooks/useAttempt";

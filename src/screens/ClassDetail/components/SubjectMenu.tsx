@@ -1,6 +1,6 @@
 import type { Subject } from "@desktally/core/entities";
-import { IconButton } from "@desktally/ui/IconButton";
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { IconButton } from "@desktally/ui/controls/IconButton";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { ReorderList } from "../../../components/ReorderList";
 import { useSubjectSheet } from "../../../components/SubjectSheet";
 import { useArchiveAndDelete } from "../../../hooks/useArchiveAndDelete";

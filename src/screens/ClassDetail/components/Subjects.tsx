@@ -1,12 +1,12 @@
 import type { Day } from "@desktally/core/days";
 import { isActive } from "@desktally/core/entities";
 import { describeRest, describeScore, dotted } from "@desktally/core/phrases";
-import { Banner } from "@desktally/ui/Banner";
-import { Button } from "@desktally/ui/Button";
-import { Group } from "@desktally/ui/Card";
-import { Empty } from "@desktally/ui/Empty";
-import { Row } from "@desktally/ui/Row";
-import { Text } from "@desktally/ui/Text";
+import { Banner } from "@desktally/ui/display/Banner";
+import { Button } from "@desktally/ui/controls/Button";
+import { Group } from "@desktally/ui/display/Card";
+import { Empty } from "@desktally/ui/display/Empty";
+import { Row } from "@desktally/ui/controls/Row";
+import { Text } from "@desktally/ui/display/Text";
 import { useSubjectSheet } from "../../../components/SubjectSheet";
 import { useRecords } from "../../../hooks/queries";
 import { useClass } from "../../../hooks/useClasses";

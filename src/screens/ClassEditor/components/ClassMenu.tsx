@@ -1,6 +1,6 @@
 import type { ClassRoom } from "@desktally/core/entities";
-import { IconButton } from "@desktally/ui/IconButton";
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { IconButton } from "@desktally/ui/controls/IconButton";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useNavigation } from "@react-navigation/native";
 import { useArchiveAndDelete } from "../../../hooks/useArchiveAndDelete";
 import type { Navigation } from "../../../types/routes";

@@ -1,10 +1,10 @@
 import { CLASS_COLOURS, type ClassColour } from "@desktally/core/entities";
-import { Icon } from "@desktally/ui/Icon";
-import { Labelled } from "@desktally/ui/Labelled";
-import { Inline } from "@desktally/ui/Layout";
+import { Icon } from "@desktally/ui/display/Icon";
+import { Labelled } from "@desktally/ui/controls/Labelled";
+import { Inline } from "@desktally/ui/layout/Layout";
 import { usePalette } from "@desktally/ui/theme";
 import { CLASS_TONES, radius, size } from "@desktally/ui/tokens";
-import { Touch } from "@desktally/ui/Touch";
+import { Touch } from "@desktally/ui/controls/Touch";
 import { StyleSheet, View } from "react-native";
 
 export function ColourChoice({

@@ -1,8 +1,8 @@
 import { nameRule } from "@desktally/core/forms";
 import { tidyName } from "@desktally/core/names";
-import { Button } from "@desktally/ui/Button";
-import { Chip } from "@desktally/ui/Chip";
-import { Inline, Stack } from "@desktally/ui/Layout";
+import { Button } from "@desktally/ui/controls/Button";
+import { Chip } from "@desktally/ui/controls/Chip";
+import { Inline, Stack } from "@desktally/ui/layout/Layout";
 import { SubjectField, SubjectSuggestions } from "../../../components/SubjectEntry";
 import type { ClassForm } from "../functions/useClassForm";
 

@@ -1,11 +1,11 @@
 import { ROW_WIDTHS, type SeatsPerRow } from "@desktally/core/entities";
 import { MAX_STUDENTS } from "@desktally/core/limits";
 import { parseStudentCount } from "@desktally/core/roster";
-import { Segmented } from "@desktally/ui/Choices";
-import { Field } from "@desktally/ui/Field";
-import { IconButton } from "@desktally/ui/IconButton";
-import { Labelled } from "@desktally/ui/Labelled";
-import { Inline } from "@desktally/ui/Layout";
+import { Segmented } from "@desktally/ui/controls/Choices";
+import { Field } from "@desktally/ui/controls/Field";
+import { IconButton } from "@desktally/ui/controls/IconButton";
+import { Labelled } from "@desktally/ui/controls/Labelled";
+import { Inline } from "@desktally/ui/layout/Layout";
 import { StyleSheet, View } from "react-native";
 import { shownError } from "../../../components/shownError";
 import type { ClassForm } from "../functions/useClassForm";

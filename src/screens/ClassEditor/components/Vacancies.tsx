@@ -1,9 +1,9 @@
 import { counted } from "@desktally/core/phrases";
 import { countActive, parseStudentCount } from "@desktally/core/roster";
 import { blankSeats } from "@desktally/core/seats";
-import { Labelled } from "@desktally/ui/Labelled";
-import { SeatGrid } from "@desktally/ui/SeatGrid";
-import { Text } from "@desktally/ui/Text";
+import { Labelled } from "@desktally/ui/controls/Labelled";
+import { SeatGrid } from "@desktally/ui/seats/SeatGrid";
+import { Text } from "@desktally/ui/display/Text";
 import { useCallback } from "react";
 import type { ClassForm } from "../functions/useClassForm";
 

@@ -3,7 +3,7 @@ import { classForm } from "@desktally/core/forms";
 import { tidyName } from "@desktally/core/names";
 import { fitRoster, parseStudentCount } from "@desktally/core/roster";
 import { blankSeats } from "@desktally/core/seats";
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useNavigation } from "@react-navigation/native";
 import { useFormik } from "formik";
 import { useState } from "react";

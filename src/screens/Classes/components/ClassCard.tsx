@@ -1,9 +1,9 @@
 import type { ClassRoom, Subject } from "@desktally/core/entities";
 import type { Seats } from "@desktally/core/seats";
 import { tally } from "@desktally/core/tally";
-import { Card } from "@desktally/ui/Card";
-import { Chip } from "@desktally/ui/Chip";
-import { Inline } from "@desktally/ui/Layout";
+import { Card } from "@desktally/ui/display/Card";
+import { Chip } from "@desktally/ui/controls/Chip";
+import { Inline } from "@desktally/ui/layout/Layout";
 import { space } from "@desktally/ui/tokens";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";

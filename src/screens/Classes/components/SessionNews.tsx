@@ -1,6 +1,6 @@
 import { dotted } from "@desktally/core/phrases";
-import { Card } from "@desktally/ui/Card";
-import { Row } from "@desktally/ui/Row";
+import { Card } from "@desktally/ui/display/Card";
+import { Row } from "@desktally/ui/controls/Row";
 import { useNavigation } from "@react-navigation/native";
 import { useStore } from "zustand";
 import { useHelperSession } from "../../../hooks/useServices";

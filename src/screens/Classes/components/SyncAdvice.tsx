@@ -1,6 +1,6 @@
 import { dayOf, formatDay } from "@desktally/core/days";
 import { counted } from "@desktally/core/phrases";
-import { Banner } from "@desktally/ui/Banner";
+import { Banner } from "@desktally/ui/display/Banner";
 import { useOwnKeySheet } from "../../../components/OwnKeySheet";
 import { useRecoveryKeySheet } from "../../../components/RecoveryKeySheet";
 import { useSyncNow } from "../../../components/useSyncNow";

@@ -1,6 +1,6 @@
 import { counted } from "@desktally/core/phrases";
-import { Banner } from "@desktally/ui/Banner";
-import { Button } from "@desktally/ui/Button";
+import { Banner } from "@desktally/ui/display/Banner";
+import { Button } from "@desktally/ui/controls/Button";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useNotices } from "../../../hooks/queries";

@@ -1,8 +1,8 @@
 import { describeDay } from "@desktally/core/days";
 import { slotOf, type Slot } from "@desktally/core/entities";
 import { dotted } from "@desktally/core/phrases";
-import { Card } from "@desktally/ui/Card";
-import { Row } from "@desktally/ui/Row";
+import { Card } from "@desktally/ui/display/Card";
+import { Row } from "@desktally/ui/controls/Row";
 import { useNavigation } from "@react-navigation/native";
 import { useSlotDetails } from "../../../hooks/useClasses";
 import { useToday } from "../../../hooks/useServices";

@@ -1,7 +1,7 @@
 import { monthAround, type DayRange } from "@desktally/core/days";
 import { causeOf } from "@desktally/core/errors";
 import { exportForm } from "@desktally/core/forms";
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useFormik } from "formik";
 import { useRecordCount, useSyncSummary } from "../../../hooks/queries";
 import { useAttempt } from "../../../hooks/useAttempt";

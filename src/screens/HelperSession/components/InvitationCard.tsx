@@ -1,6 +1,6 @@
 import { formatCode, invitationText, type Invitation } from "@desktally/core/pairing/invitation";
-import { Card } from "@desktally/ui/Card";
-import { Text } from "@desktally/ui/Text";
+import { Card } from "@desktally/ui/display/Card";
+import { Text } from "@desktally/ui/display/Text";
 import { themed, usePalette } from "@desktally/ui/theme";
 import { radius, space } from "@desktally/ui/tokens";
 import { View } from "react-native";

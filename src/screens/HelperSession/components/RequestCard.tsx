@@ -1,9 +1,9 @@
 import type { JoinRequest } from "@desktally/core/pairing/host";
-import { Button } from "@desktally/ui/Button";
-import { Card } from "@desktally/ui/Card";
-import { Inline } from "@desktally/ui/Layout";
-import { Row } from "@desktally/ui/Row";
-import { Text } from "@desktally/ui/Text";
+import { Button } from "@desktally/ui/controls/Button";
+import { Card } from "@desktally/ui/display/Card";
+import { Inline } from "@desktally/ui/layout/Layout";
+import { Row } from "@desktally/ui/controls/Row";
+import { Text } from "@desktally/ui/display/Text";
 import { space } from "@desktally/ui/tokens";
 import { StyleSheet } from "react-native";
 import type { Pairing } from "../../../state/pairing";

@@ -1,8 +1,8 @@
 import { isActive, type Slot } from "@desktally/core/entities";
-import { Banner } from "@desktally/ui/Banner";
-import { Button } from "@desktally/ui/Button";
-import { Screen } from "@desktally/ui/Screen";
-import { Text } from "@desktally/ui/Text";
+import { Banner } from "@desktally/ui/display/Banner";
+import { Button } from "@desktally/ui/controls/Button";
+import { Screen } from "@desktally/ui/layout/Screen";
+import { Text } from "@desktally/ui/display/Text";
 import { useFormik } from "formik";
 import type { ReactNode } from "react";
 import { ClassChoice } from "../../../components/ClassChoice";

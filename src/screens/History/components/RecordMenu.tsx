@@ -1,7 +1,7 @@
 import type { CheckRecord } from "@desktally/core/entities";
 import { describeScore } from "@desktally/core/phrases";
-import { IconButton } from "@desktally/ui/IconButton";
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { IconButton } from "@desktally/ui/controls/IconButton";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useAttempt } from "../../../hooks/useAttempt";
 import { useServices } from "../../../hooks/useServices";
 import { MoveForm } from "./MoveForm";

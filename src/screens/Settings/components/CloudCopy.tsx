@@ -1,6 +1,6 @@
-import { Group } from "@desktally/ui/Card";
-import { Row } from "@desktally/ui/Row";
-import { useOverlays } from "@desktally/ui/useOverlays";
+import { Group } from "@desktally/ui/display/Card";
+import { Row } from "@desktally/ui/controls/Row";
+import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useOwnKeySheet } from "../../../components/OwnKeySheet";
 import { useRecoveryKeySheet } from "../../../components/RecoveryKeySheet";
 import { useAttempt } from "../../../hooks/useAttempt";

@@ -1,4 +1,4 @@
-import { Button } from "@desktally/ui/Button";
+import { Button } from "@desktally/ui/controls/Button";
 import { useSyncNow } from "../../../components/useSyncNow";
 import { useSyncState } from "../../../hooks/useSyncState";
 import type { Sync } from "../../../state/sync/sync";

@@ -1,7 +1,7 @@
 import { describeMoment } from "@desktally/core/days";
 import { counted } from "@desktally/core/phrases";
-import { Group } from "@desktally/ui/Card";
-import { Row } from "@desktally/ui/Row";
+import { Group } from "@desktally/ui/display/Card";
+import { Row } from "@desktally/ui/controls/Row";
 import type { ComponentProps } from "react";
 import { useSyncSummary } from "../../../hooks/queries";
 import { useToday } from "../../../hooks/useServices";

@@ -1,6 +1,6 @@
 import { parseInvitation, type Invitation } from "@desktally/core/pairing/invitation";
-import { Banner } from "@desktally/ui/Banner";
-import { Button } from "@desktally/ui/Button";
+import { Banner } from "@desktally/ui/display/Banner";
+import { Button } from "@desktally/ui/controls/Button";
 import { radius } from "@desktally/ui/tokens";
 import { CameraView, useCameraPermissions } from "expo-camera";
 import { useRef, useState } from "react";

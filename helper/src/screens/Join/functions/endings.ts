@@ -1,4 +1,4 @@
-import type { Ending } from "../../../state/visit";
+import type { Ending } from "../../../state/session";
 
 const START_ANEW = "Ask your teacher to start a new session.";
 const NOT_APPROVED =

@@ -1,0 +1,31 @@
+import sanitize from "sanitize-filename";
+import { splitGraphemes } from "unicode-segmenter/grapheme";
+import { monthAround, type DayRange } from "../days";
+
+/** Two names of this many code units, at three bytes each, leave room for the range in 255 bytes. */
+const PART_UNITS = 36;
+/** Legal in a file name, but not in the file URL that the share sheet takes. */
+const BREAKS_A_URL = /[\s#%[\]{}^`]+/g;
+
+function namePart(name: string, fallback: string): string {
+  let part = "";
+  for (const character of splitGraphemes(name)) {
+    if (part.length + character.length > PART_UNITS) break;
+    part += character;
+  }
+  const safe = sanitize(part, { replacement: "-" }).replace(BREAKS_A_URL, "-");
+  return safe.replace(/^[.-]+|-+$/g, "") || fallback;
+}
+
+/** "7-B_Math_2025-03.csv" for a month, "7-B_all-subjects_2025-03-15_to_2025-04-10.csv" otherwise. */
+export function csvFileName(
+  className: string,
+  subjectName: string | null,
+  range: DayRange,
+): string {
+  const month = monthAround(range.start);
+  const wholeMonth = month.start === range.start && month.end === range.end;
+  const period = wholeMonth ? range.start.slice(0, 7) : `${range.start}_to_${range.end}`;
+  const subject = subjectName === null ? "all-subjects" : namePart(subjectName, "subject");
+  return `${namePart(className, "class")}_${subject}_${period}.csv`;
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+import { useStore } from "zustand";
+import { Button } from "../controls/Button";
+import { IconButton } from "../controls/IconButton";
+import { Inline } from "../layout/Layout";
+import type { Marking } from "./useMarking";
+
+/** Undo and Mark all submitted, then the screen's own button. */
+export function MarkingActions({ marking, children }: { marking: Marking; children: ReactNode }) {
+  const canUndo = useStore(marking.store, (state) => state.earlier.length > 0);
+  return (
+    <Inline wrap>
+      <IconButton
+        dashed
+        icon="arrow-undo-outline"
+        label="Undo"
+        tone="primary"
+        disabled={!canUndo}
+        onPress={marking.undo}
+      />
+      <Button grow look="dashed" label="Mark all submitted" onPress={marking.markAll} />
+      {children}
+    </Inline>
+  );
+}
