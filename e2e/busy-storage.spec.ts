@@ -32,8 +32,9 @@ test("Save counts straight after Keep my marks", async ({ teacher }) => {
   await teacher.tapSeats(1);
   await teacher.settle();
   await teacher.relaunch();
-  await teacher.openClass("7B", "History", "Actions for Math, 4 March 2025", /^Move/);
-  await teacher.tap("Previous day", "Move", "Back", "Back", /^Unfinished check/);
+  await teacher.openClass("7B", "History", "Actions for Math, 4 March 2025", "Delete");
+  await teacher.sees("Delete this record?");
+  await teacher.tap("Delete", "Back", "Back", /^Unfinished check/);
   await teacher.sees("It has been moved or deleted");
   await teacher.whileStorageIsBusy(() => teacher.tap("Keep my marks", "Save"));
   await teacher.sees("Math 27/28");

@@ -94,9 +94,13 @@ test("leaving unsaved marks asks first, and Discard drops the draft", async ({ t
   await teacher.sees("0/28");
 });
 
-test("a double tap on Save writes once and goes back one screen", async ({ teacher }) => {
+test("a double tap on Save writes once and goes back one screen", async ({ teacher, page }) => {
   await teacher.openClass("7B", "Check", "Mark all submitted");
+  await teacher.settle();
+  await page.evaluate("commits = 0");
   await teacher.button("Save").evaluate((save) => [save.click(), save.click()]);
+  await teacher.settle();
+  expect(await page.evaluate("commits")).toBe(1);
   await teacher.tap("History");
   await expect(teacher.records()).toHaveCount(1);
 });

@@ -38,7 +38,7 @@ test("acceptance 8: a rejected helper is told, and cannot count", async ({
 }) => {
   const helper = await newHelper();
   await helper.join(await teacher.startSession());
-  await teacher.sees("Blue phone", await helper.check(), /^(9:\d\d|10:00) left$/);
+  await teacher.sees("Blue phone", await helper.safetyCode(), /^(9:\d\d|10:00) left$/);
   await teacher.tap("Reject");
   await helper.sees("The teacher rejected this request");
   await expect(helper.seats()).toHaveCount(0);
@@ -60,7 +60,7 @@ test("of two helpers at once, approving one rejects the other; a third withdraws
   await grey.tap("Cancel");
   await expect(page.getByRole("group")).toHaveCount(2);
   await page
-    .getByRole("group", { name: `Red phone, check ${await red.check()}` })
+    .getByRole("group", { name: `Red phone, check ${await red.safetyCode()}` })
     .getByText("Approve", { exact: true })
     .click();
   await red.sees("7B · Math", "0/28");

@@ -14,18 +14,13 @@ test("a record moves to another date", async ({ teacher }) => {
   await expect(teacher.records()).toHaveCount(2);
 });
 
-test("unsaved marks do not bring back a moved record unasked", async ({ teacher }) => {
+test("unsaved marks do not bring back a deleted record unasked", async ({ teacher }) => {
   await teacher.tap(/^Math, 4 March/, /^Seat 4,/);
   await teacher.settle();
   await teacher.relaunch();
-  await teacher.openClass(
-    "7B",
-    "History",
-    "Actions for Math, 4 March 2025",
-    /^Move/,
-    "Previous day",
-    "Move",
-  );
+  await teacher.openClass("7B", "History", "Actions for Math, 4 March 2025", "Delete");
+  await teacher.sees("Delete this record?");
+  await teacher.tap("Delete");
   await teacher.tap("Back", "Back", /^Unfinished check/, "Decide later", "Save");
   await teacher.sees("It has been moved or deleted");
   await teacher.tap("Discard my marks");

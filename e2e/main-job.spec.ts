@@ -46,7 +46,11 @@ test("acceptance 4: saving over a record asks first, and one record remains", as
   await teacher.openClass("7B", "History", /^Math, 4 March/);
   await teacher.tapSeats(1, 2, 2);
   await teacher.tap("Save");
-  await teacher.sees("Overwrite the saved record?", "They differ at seats 1, 2");
+  await teacher.sees(
+    "Overwrite the saved record?",
+    "Seat 1: submitted → late",
+    "Seat 2: submitted → excused",
+  );
   await teacher.tap("Cancel", "Save", "Overwrite");
   await expect(teacher.record("Math")).toContainText("26/28 (93%)1 late · 1 excused");
   await expect(teacher.records()).toHaveCount(1);

@@ -54,7 +54,7 @@ test("no roster edit, rename, reorder or archive changes an earlier record", asy
               "teacher",
             ),
           );
-          await saveRecord(db, saved.at(-1), null);
+          await saveRecord(db, saved.at(-1));
         }
         expect((await listRecords(db, { classId })).reverse()).toMatchObject(saved);
       }
@@ -108,7 +108,7 @@ test.each(["class", "subject"])(
     ).write(async (db) => {
       const [doomed, other] = [await seedClass(db), await seedClass(db, "8A")];
       for (const slot of [doomed, other]) {
-        await saveRecord(db, makeRecord(slot, "ssnn", "teacher"), null);
+        await saveRecord(db, makeRecord(slot, "ssnn", "teacher"));
         await putDraft(db, { ...slot, seats: "sssn", startedFrom: "ssnn" });
       }
       await removeEntity(db, kind, doomed[`${kind}Id`]);
@@ -117,7 +117,7 @@ test.each(["class", "subject"])(
       const ledger = await db.select().from(versions);
       expect(ledger.filter(({ deleted }) => deleted)).toMatchObject([{ kind }]);
       expect(ledger.filter((row) => row.kind === "record")).toHaveLength(1);
-      await expect(saveRecord(db, makeRecord(doomed, "ssss", "teacher"), null)).rejects.toThrow(
+      await expect(saveRecord(db, makeRecord(doomed, "ssss", "teacher"))).rejects.toThrow(
         "deleted",
       );
     });

@@ -104,7 +104,7 @@ async function simulate(seed, happenings) {
     if (action === "move" && other) {
       const replaced = records.find((record) => record.id === id);
       giveUp((record) => record === other || record === replaced);
-      await phone.write((db) => moveRecord(db, other.id, slot, replaced?.seats));
+      await phone.write((db) => moveRecord(db, other.id, slot, { saved: replaced?.seats }));
       saves.push({ id, seats: other.seats });
     }
     if (action === "save") {

@@ -100,9 +100,7 @@ test("moving a record that was saved under the wrong subject leaves the real one
     await tablet.write((db) => addSubject(db, slot.classId, "Art"));
     const art = (await tablet.holdings()).subjects.at(-1);
     await tablet.save(slot, "llnn");
-    await tablet.write((db) =>
-      moveRecord(db, recordIdOf(slot), { ...slot, subjectId: art.id }, null),
-    );
+    await tablet.write((db) => moveRecord(db, recordIdOf(slot), { ...slot, subjectId: art.id }));
   });
   await syncInTurn(tablet, phone);
   for (const device of [phone, tablet])

@@ -1,6 +1,7 @@
-/** Runs in the page, and counts in `unanswered` its calls to SQLite's worker and to the server. */
+/** Runs in the page, and counts in `unanswered` its calls to SQLite's worker and to the server, and its `commits`. */
 export function countUnanswered() {
   window.unanswered = 0;
+  window.commits = 0;
   const answered = () => window.unanswered--;
 
   window.Worker = class extends Worker {
@@ -10,6 +11,7 @@ export function countUnanswered() {
     }
     postMessage(...args) {
       window.unanswered++;
+      if (args[0].data?.source === "COMMIT") window.commits++;
       super.postMessage(...args);
     }
   };

@@ -14,7 +14,7 @@ export class Helper extends Screens {
     await this.tap("Join");
   }
 
-  check = () => this.text(/^[0-9A-Z]{4}$/).textContent();
+  safetyCode = () => this.text(/^[0-9A-Z]{4}$/).textContent();
 
   submit = () => this.tap("Submit", "Submit count");
 }

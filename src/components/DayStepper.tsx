@@ -5,6 +5,7 @@ import { IconButton } from "@desktally/ui/controls/IconButton";
 import { Text } from "@desktally/ui/display/Text";
 import { size, space } from "@desktally/ui/tokens";
 import { Touch } from "@desktally/ui/controls/Touch";
+import { useCovers } from "@desktally/ui/overlays/useCovers";
 import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { StyleSheet } from "react-native";
 import { useServices, useToday } from "../hooks/useServices";
@@ -60,16 +61,18 @@ function Stepper({
   onChange,
 }: StepperProps) {
   const { device } = useServices();
-  const overlays = useOverlays();
+  const { sheet } = useOverlays();
+  const { coverScreen } = useCovers();
 
   async function pick() {
-    const day = await device.pickDay(label, value, overlays);
+    const day = await device.pickDay(label, value, { sheet, coverScreen });
     if (day) onChange(day);
   }
 
   return (
     <Card style={styles.bar}>
       <IconButton
+        repeats
         icon="chevron-back"
         tone="primary"
         label={`Previous ${unit}`}
@@ -91,6 +94,7 @@ function Stepper({
         )}
       </Touch>
       <IconButton
+        repeats
         icon="chevron-forward"
         tone="primary"
         label={`Next ${unit}`}

@@ -1,8 +1,15 @@
 import type { DayRange } from "@desktally/core/days";
-import { makeRecord, recordIdOf, type CheckRecord, type Slot } from "@desktally/core/entities";
+import {
+  makeRecord,
+  recordIdOf,
+  slotOf,
+  type CheckRecord,
+  type Slot,
+} from "@desktally/core/entities";
 import type { Seats } from "@desktally/core/seats";
 import { and, between, count, desc, eq, getTableColumns, max } from "drizzle-orm";
 import type { Db } from "./database";
+import { dropDraft, findDraft, putDraft } from "./drafts";
 import { putEntity, removeEntity, requireEntity } from "./edits";
 import { findRow } from "./rows";
 import { records, subjects, versions } from "./schema";
@@ -56,26 +63,40 @@ export async function countRecords(db: Db, filter: RecordFilter) {
 
 export const findRecord = (db: Db, slot: Slot) => findRow(db, records, recordIdOf(slot));
 
-/**
- * Writes a record, over nothing or over the seats that the teacher agreed to replace. If the slot
- * holds any other record, nothing is written and that record is returned.
- */
-export async function saveRecord(db: Db, record: CheckRecord, replacing: Seats | null) {
+export async function saveRecord(db: Db, record: CheckRecord) {
   await requireEntity(db, "class", record.classId);
   await requireEntity(db, "subject", record.subjectId);
-  const stored = await findRow(db, records, record.id);
-  if (stored && stored.seats !== replacing) return stored;
   await putEntity(db, "record", record);
-  return null;
 }
 
-/** Refiles a record under another slot, on the terms of `saveRecord`. */
-export async function moveRecord(db: Db, id: string, to: Slot, replacing: Seats | null) {
+/** The saved and the unsaved marks that a move would replace. */
+export interface MoveLoss {
+  saved?: Seats;
+  unsaved?: Seats;
+}
+
+/** Refiles a record and its draft. If that would lose other than was `agreed`, it returns the loss instead. */
+export async function moveRecord(
+  db: Db,
+  id: string,
+  to: Slot,
+  agreed: MoveLoss = {},
+): Promise<MoveLoss | null> {
   if (id === recordIdOf(to)) return null;
-  const { seats, source } = await requireEntity(db, "record", id);
-  const obstacle = await saveRecord(db, makeRecord(to, seats, source), replacing);
-  if (!obstacle) await removeEntity(db, "record", id);
-  return obstacle;
+  const record = await requireEntity(db, "record", id);
+  const draft = await findDraft(db, record);
+  const saved = (await findRecord(db, to))?.seats;
+  const unsaved = draft && (await findDraft(db, to))?.seats;
+  if ((saved && saved !== agreed.saved) || (unsaved && unsaved !== agreed.unsaved))
+    return { saved, unsaved };
+
+  await saveRecord(db, makeRecord(to, record.seats, record.source));
+  await removeEntity(db, "record", id);
+  if (draft) {
+    await dropDraft(db, draft);
+    await putDraft(db, { ...draft, ...slotOf(to) });
+  }
+  return null;
 }
 
 export async function lastCheckedDay(db: Db, classId: string) {

@@ -4,10 +4,10 @@ import { explainError } from "../wording/errors";
 
 /**
  * Runs an action, and tells the teacher if it fails. So that a double tap acts once, an action is
- * skipped while another with the same `key` runs.
+ * skipped while another with the same `key` runs. Resolves to whether it ran to its end.
  */
 export function useAttempt() {
-  const { ask } = useOverlays();
+  const { tell } = useOverlays();
   const [running] = useState(() => new Set());
 
   return async function attempt(
@@ -15,15 +15,14 @@ export function useAttempt() {
     failure = "Could not save",
     key: unknown = failure,
   ) {
-    if (running.has(key)) return;
+    if (running.has(key)) return false;
     running.add(key);
     try {
       await action();
+      return true;
     } catch (error) {
-      void ask({
-        title: failure,
-        message: `Nothing has been lost, and you can try again.\n\n${explainError(error)}`,
-      });
+      void tell(failure, `Nothing has been lost, and you can try again.\n\n${explainError(error)}`);
+      return false;
     } finally {
       running.delete(key);
     }

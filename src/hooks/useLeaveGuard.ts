@@ -1,32 +1,20 @@
-import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 
 /**
- * Asks before unsaved changes are left behind by the header, a swipe or the back button. Returns
- * `leave`, which goes without asking, and only once.
+ * While something is `unsaved`, the header, a swipe and the back button leave only if `mayLeave` says
+ * so. Returns `leave`, which goes without asking, and only from a screen that is still there.
  */
-export function useLeaveGuard(unsaved: boolean, message: string, onDiscard?: () => Promise<void>) {
+export function useLeaveGuard(unsaved: boolean, mayLeave: () => Promise<boolean>) {
   const navigation = useNavigation();
-  const { confirmLoss } = useOverlays();
   const leaving = useRef(false);
 
   usePreventRemove(unsaved, async ({ data }) => {
-    if (!leaving.current) {
-      const answer = await confirmLoss({
-        title: "Discard unsaved changes?",
-        message,
-        verb: "Discard",
-        cancel: "Keep editing",
-      });
-      if (!answer) return;
-      await onDiscard?.();
-    }
-    navigation.dispatch(data.action);
+    if (leaving.current || (await mayLeave())) navigation.dispatch(data.action);
   });
 
   return function leave(go: () => void = navigation.goBack) {
-    if (leaving.current) return;
+    if (leaving.current || !navigation.isFocused()) return;
     leaving.current = true;
     go();
   };

@@ -1,4 +1,4 @@
-import { TapShield } from "@desktally/ui/overlays/TapShield";
+import { OverlayScope } from "@desktally/ui/overlays/OverlayScope";
 import { useStackOptions } from "@desktally/ui/layout/useStackOptions";
 import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
@@ -23,7 +23,7 @@ export function Navigator() {
     <NavigationContainer ref={navigation} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={useStackOptions()}
-        screenLayout={({ children }) => <TapShield>{children}</TapShield>}
+        screenLayout={({ children }) => <OverlayScope>{children}</OverlayScope>}
       >
         <Stack.Screen name="Classes" component={Classes} />
         <Stack.Screen name="Archive" component={Archive} />

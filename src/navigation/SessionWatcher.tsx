@@ -1,3 +1,4 @@
+import { useCovers } from "@desktally/ui/overlays/useCovers";
 import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { StackActions, type NavigationContainerRef } from "@react-navigation/native";
 import { useEffect } from "react";
@@ -10,6 +11,7 @@ import type { Routes } from "../types/routes";
 export function SessionWatcher({ navigation }: { navigation: NavigationContainerRef<Routes> }) {
   const { store } = useServices().session;
   const overlays = useOverlays();
+  const { coverScreen } = useCovers();
   const session = useHelperSession();
 
   useEffect(
@@ -18,15 +20,13 @@ export function SessionWatcher({ navigation }: { navigation: NavigationContainer
         if (!now.session?.submission || before.session?.submission) return;
         const screen = navigation.getCurrentRoute()?.name;
         // Review must not slide under a thumb that is marking or typing.
-        const busy =
-          screen === "Check" ||
-          screen === "ClassEditor" ||
-          overlays.store.getState().layers.length > 0;
-        if (busy) overlays.toast("The helper’s count is ready to review");
-        else if (screen === "HelperSession") navigation.dispatch(StackActions.replace("Review"));
+        const busy = screen === "Check" || screen === "ClassEditor" || overlays.isAnyOpen();
+        if (busy) return overlays.toast("The helper’s count is ready to review");
+        coverScreen();
+        if (screen === "HelperSession") navigation.dispatch(StackActions.replace("Review"));
         else navigation.navigate("Review");
       }),
-    [store, navigation, overlays],
+    [store, navigation, overlays, coverScreen],
   );
 
   return session && isLive(session) ? <StayAwake /> : null;

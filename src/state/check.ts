@@ -1,23 +1,38 @@
-import { makeRecord, type Slot } from "@desktally/core/entities";
+import { makeRecord, type CheckRecord, type Slot } from "@desktally/core/entities";
 import { blankSeats, type Seats } from "@desktally/core/seats";
 import { dropDraft, findDraft, putDraft } from "../db/drafts";
-import { requireEntity } from "../db/edits";
-import { findRecord, saveRecord } from "../db/records";
-import type { Effects, Storage } from "./storage";
-
-const DRAFT: Effects = { syncs: false, outdates: ["drafts"] };
+import { findRecord, listRecords, saveRecord } from "../db/records";
+import type { Storage } from "./storage";
 
 /** One check from opening to saving, with a draft of its marks kept in between. */
-export async function openCheck({ read, write }: Storage, slot: Slot) {
-  const { record, draft, untouched } = await read(async (db) => {
-    const record = await findRecord(db, slot);
-    const untouched = record?.seats ?? blankSeats(await requireEntity(db, "class", slot.classId));
-    return { record, untouched, draft: await findDraft(db, slot) };
-  });
+export async function openCheck({ lists, read, write }: Storage, slot: Slot) {
+  const { classId, date } = slot;
+  const { ofTheDay, draft } = await read(async (db) => ({
+    ofTheDay: await listRecords(db, { classId, range: { start: date, end: date } }),
+    draft: await findDraft(db, slot),
+  }));
+  const classRoom = lists.getState().classes.find(({ id }) => id === classId);
+  if (!classRoom) throw new Error("This class has been deleted.");
+
+  const record = ofTheDay.find(({ subjectId }) => subjectId === slot.subjectId);
   const saved = record?.seats ?? null;
+  const untouched = saved ?? blankSeats(classRoom);
   const resumed = draft?.seats === untouched ? undefined : draft;
   let startedFrom = resumed ? resumed.startedFrom : saved;
-  const discard = () => write((db) => dropDraft(db, slot), DRAFT);
+  let hasDraft = !!draft;
+
+  /** Only a draft's coming and going shows on another screen, not each mark in it. */
+  function draftEffects(hasDraftNow: boolean) {
+    const changed = hasDraft !== hasDraftNow;
+    hasDraft = hasDraftNow;
+    return { syncs: false, outdates: changed ? ["drafts" as const] : [] };
+  }
+
+  const discard = () =>
+    write(
+      (db) => dropDraft(db, slot),
+      () => draftEffects(false),
+    );
   if (draft && !resumed) await discard();
 
   return {
@@ -28,26 +43,45 @@ export async function openCheck({ read, write }: Storage, slot: Slot) {
     discard,
     /** Whether a record with these seats is other than the one that the marks started from. */
     isOutdatedBy: (seats: Seats | null) => seats !== startedFrom,
-    /** Whether the record that the marks started from has since been moved or deleted. */
-    hasLostRecord: async () => startedFrom !== null && !(await read((db) => findRecord(db, slot))),
+
     /** The teacher has seen the record as it is now. */
-    acknowledge: () => void (startedFrom = saved),
-    keep: (seats: Seats) =>
-      seats === untouched
-        ? discard()
-        : write((db) => putDraft(db, { ...slot, seats, startedFrom }), DRAFT),
-    /** Returns the record that is in the way, if any. One with the very same marks is left alone. */
-    save: (seats: Seats, replacing: Seats | null) =>
+    acknowledge() {
+      startedFrom = saved;
+    },
+
+    keep(seats: Seats) {
+      if (seats === untouched) return discard();
+      return write(
+        (db) => putDraft(db, { ...slot, seats, startedFrom }),
+        () => draftEffects(true),
+      );
+    },
+
+    /**
+     * Saves if that replaces nothing, or what the teacher `agreed` to. Otherwise it returns what
+     * the slot holds: another record, or none where the marks started from one.
+     */
+    save: (seats: Seats, agreed?: Obstacle) =>
       write(
-        async (db) => {
-          const obstacle = await saveRecord(db, makeRecord(slot, seats, "teacher"), replacing);
-          if (obstacle && obstacle.seats !== seats) return obstacle;
+        async (db): Promise<Obstacle | null> => {
+          const stored = await findRecord(db, slot);
+          const isFree = agreed
+            ? agreed.stored?.seats === stored?.seats
+            : !stored && startedFrom === null;
+          if (stored?.seats !== seats) {
+            if (!isFree) return { stored };
+            await saveRecord(db, makeRecord(slot, seats, "teacher"));
+          }
           await dropDraft(db, slot);
           return null;
         },
-        { syncs: true, outdates: [slot, "drafts"] },
+        (obstacle) => ({ syncs: !obstacle, outdates: obstacle ? [] : [slot, "drafts"] }),
       ),
   };
+}
+
+export interface Obstacle {
+  stored: CheckRecord | undefined;
 }
 
 export type OpenCheck = Awaited<ReturnType<typeof openCheck>>;

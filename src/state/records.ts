@@ -1,5 +1,4 @@
 import type { CheckRecord, Slot } from "@desktally/core/entities";
-import type { Seats } from "@desktally/core/seats";
 import { removeEntity } from "../db/edits";
 import { buildExport } from "../db/export";
 import {
@@ -7,10 +6,13 @@ import {
   lastCheckedDay,
   listRecords,
   moveRecord,
+  type MoveLoss,
   type RecordFilter,
 } from "../db/records";
 import { openCheck } from "./check";
 import type { Storage } from "./storage";
+
+export type { MoveLoss };
 
 /** What the teacher does with records, and the readings that those actions ask about. */
 export function createRecordActions(storage: Storage) {
@@ -18,9 +20,9 @@ export function createRecordActions(storage: Storage) {
   return {
     openCheck: (slot: Slot) => openCheck(storage, slot),
 
-    /** Returns the record that is in the way, unless its seats are those that it is `replacing`. */
-    move: (record: CheckRecord, to: Slot, replacing: Seats | null) =>
-      write((db) => moveRecord(db, record.id, to, replacing), {
+    /** Returns the marks that are in the way, unless the teacher has `agreed` to lose them. */
+    move: (record: CheckRecord, to: Slot, agreed?: MoveLoss) =>
+      write((db) => moveRecord(db, record.id, to, agreed), {
         syncs: true,
         outdates: [record, to, "drafts"],
       }),

@@ -59,7 +59,7 @@ export async function createSession(storage: Storage) {
         async (db) => {
           const saved = (await findRecord(db, session.slot))?.seats ?? null;
           if (saved !== shown) return { seats: saved };
-          await saveRecord(db, makeRecord(session.slot, seats, "helper"), shown);
+          await saveRecord(db, makeRecord(session.slot, seats, "helper"));
           await putSettings(db, { helperSession: session });
           return null;
         },

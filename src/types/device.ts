@@ -18,7 +18,11 @@ export interface Device {
   secrets: Secrets;
   openSqlite(): Promise<SQLiteDatabase>;
   /** Resolves to undefined if the teacher backs out. */
-  pickDay(title: string, day: Day, overlays: Overlays): Promise<Day | undefined>;
+  pickDay(
+    title: string,
+    day: Day,
+    screen: Pick<Overlays, "sheet"> & { coverScreen(): void },
+  ): Promise<Day | undefined>;
   /** Writes an export in place of earlier ones, and returns its address. */
   writeCsv(fileName: string, text: string): string;
   /** Opens the share sheet. The promise may never settle. */

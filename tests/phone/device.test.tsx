@@ -18,10 +18,10 @@ if (Platform.OS === "android") {
   test("the date picker is the system's dialog", async () => {
     const { open } = NativeModules.RNCDatePicker;
     open.mockResolvedValueOnce({ action: "dateSetAction", timestamp: lateOn(9) });
-    expect(await phone.pickDay("Date", "2025-03-04", {})).toBe("2025-03-09");
+    expect(await phone.pickDay("Date", "2025-03-04", { coverScreen() {} })).toBe("2025-03-09");
     expect(open.mock.lastCall[0].value).toBe(new Date(2025, 2, 4, 12).getTime());
     open.mockResolvedValueOnce({ action: "dismissedAction" });
-    expect(await phone.pickDay("Date", "2025-03-04", {})).toBeUndefined();
+    expect(await phone.pickDay("Date", "2025-03-04", { coverScreen() {} })).toBeUndefined();
   });
 } else {
   test("the date picker is inline in a sheet, and a re-render keeps its choice", async () => {

@@ -1,7 +1,8 @@
-import { act, fireEventAsync, renderAsync, screen } from "@testing-library/react-native";
+import { act, renderAsync, screen } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
 import { CameraView, useCameraPermissions } from "expo-camera";
 import { Storage } from "expo-sqlite/kv-store";
+import { tap } from "../support/native";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
 jest.mock("expo-crypto", () => ({
@@ -23,7 +24,6 @@ const { invitationText, newCode } = jest.requireActual("@desktally/core/pairing/
 const { newId } = jest.requireActual("@desktally/core/entities");
 
 const [[Root]] = registerRootComponent.mock.calls;
-const tap = async (name) => fireEventAsync.press(await screen.findByRole("button", { name }));
 
 /** Takes the place of the socket, and passes its data frames to the teacher's real machine. */
 function teacherBehindSocket() {

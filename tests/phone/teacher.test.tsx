@@ -4,22 +4,21 @@ import { selectionAsync } from "expo-haptics";
 import { openDatabaseAsync } from "expo-sqlite";
 import { BackHandler, Platform } from "react-native";
 import "../../index";
-import { Touch } from "../../packages/ui/src/controls/Touch";
+import { Text } from "../../packages/ui/src/display/Text";
 import { openDatabase } from "../../src/db/database";
 import { listRecords } from "../../src/db/records";
 import { seedClass } from "../support/classes";
+import { button, tap } from "../support/native";
 import { openTestSqlite } from "../support/sqlite";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock("expo-haptics", () => ({ selectionAsync: jest.fn(async () => {}) }));
-jest.mock("../../packages/ui/src/controls/Touch", () => ({
-  Touch: jest.fn(jest.requireActual("../../packages/ui/src/controls/Touch").Touch),
+jest.mock("../../packages/ui/src/display/Text", () => ({
+  Text: jest.fn(jest.requireActual("../../packages/ui/src/display/Text").Text),
 }));
 
 const [[Root]] = registerRootComponent.mock.calls;
-const button = (name) => screen.findByRole("button", { name });
-const tap = async (name) => fireEventAsync.press(await button(name));
 const backListeners = jest.spyOn(BackHandler, "addEventListener");
 let database;
 
@@ -40,12 +39,12 @@ test("the real entry saves a check", async () => {
 });
 
 test("a tap ticks, and renders no other seat", async () => {
-  const seat = await button("Seat 2, not submitted");
-  Touch.mockClear();
+  await button("Seat 2, not submitted");
+  Text.mockClear();
   selectionAsync.mockClear();
-  await fireEventAsync.press(seat);
-  const rendered = Touch.mock.calls.map(([props]) => props["aria-label"]);
-  expect(rendered.filter((label) => label?.startsWith("Seat"))).toEqual(["Seat 2, submitted"]);
+  await tap("Seat 2, not submitted");
+  const seatNumbers = Text.mock.calls.map(([props]) => props.children).filter(Number.isInteger);
+  expect(seatNumbers).toEqual([2]);
   expect(selectionAsync).toHaveBeenCalledTimes(1);
 });
 
@@ -70,13 +69,13 @@ test("the swipe on iOS and the back button on Android ask about unsaved marks", 
 
 test("a crash in a screen shows a way back, with the marks intact", async () => {
   const logged = jest.spyOn(console, "error").mockImplementation(() => {});
-  const real = Touch.getMockImplementation();
-  Touch.mockImplementation((props) => {
-    if (props["aria-label"] === "Seat 3, submitted") throw new Error("A fault in rendering");
+  const real = Text.getMockImplementation();
+  Text.mockImplementation((props) => {
+    if (props.tone === "onSubmittedSeat") throw new Error("A fault in rendering");
     return real(props);
   });
   await tap("Seat 3, not submitted");
-  Touch.mockImplementation(real);
+  Text.mockImplementation(real);
   await tap("Back to the start");
   await tap(/Unfinished check/);
   expect(await button("Seat 3, submitted")).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { makeRecord } from "@desktally/core/entities";
 import { createClient } from "../../src/api/client";
 import { listClassesAndSubjects } from "../../src/db/classes";
 import { openDatabase } from "../../src/db/database";
-import { findRecord, saveRecord } from "../../src/db/records";
+import { saveRecord } from "../../src/db/records";
 import { records } from "../../src/db/schema";
 import { listNotices } from "../../src/db/sync/notices";
 import { summariseUnsynced } from "../../src/db/sync/outbox";
@@ -35,10 +35,7 @@ export async function openPhone(url, databaseBytes) {
       set: async (name, value) => void vault.set(name, value),
       remove: async (name) => void vault.delete(name),
     },
-    save: (slot, seats) =>
-      phone.write(async (db) =>
-        saveRecord(db, makeRecord(slot, seats, "teacher"), (await findRecord(db, slot))?.seats),
-      ),
+    save: (slot, seats) => phone.write((db) => saveRecord(db, makeRecord(slot, seats, "teacher"))),
     holdings: () =>
       phone.read(async (db) => ({
         ...(await listClassesAndSubjects(db)),

@@ -49,6 +49,8 @@ export const rosterOf = (seats: Seats): Roster => ({
 /** The same roster, with every mark taken off. */
 export const unmarked = (seats: Seats): Seats => seats.replace(/[^v]/g, "n");
 
+export const hasMarks = (seats: Seats) => seats !== unmarked(seats);
+
 /** A seat past the end counts as vacant. */
 export const stateAt = (seats: Seats, seat: number) => STATE_BY_LETTER[seats[seat - 1] ?? "v"]!;
 

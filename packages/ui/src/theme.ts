@@ -18,3 +18,8 @@ export function themed<T extends StyleSheet.NamedStyles<T>>(describe: (palette: 
     return sheets[useScheme()];
   };
 }
+
+/** A text colour for each tone. */
+export const useInks = themed((palette) =>
+  Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }])),
+);

@@ -114,7 +114,7 @@ export function Classes({ navigation }: RouteProps<"Classes">) {
             tone="muted"
             icon="swap-vertical"
             label="Reorder"
-            onPress={() => sheet("Reorder classes", () => <ReorderList />, { rows: true })}
+            onPress={() => sheet("Reorder classes", () => <ReorderList />, { body: "rows" })}
           />
         )}
         {archived > 0 && (

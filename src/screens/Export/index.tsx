@@ -1,8 +1,10 @@
+import { monthAround } from "@desktally/core/days";
 import { counted } from "@desktally/core/phrases";
 import { Button } from "@desktally/ui/controls/Button";
 import { Segmented } from "@desktally/ui/controls/Choices";
 import { Header } from "@desktally/ui/layout/Header";
 import { Labelled } from "@desktally/ui/controls/Labelled";
+import { Reveal } from "@desktally/ui/layout/Reveal";
 import { Screen } from "@desktally/ui/layout/Screen";
 import { Text } from "@desktally/ui/display/Text";
 import { ClassChoice } from "../../components/ClassChoice";
@@ -24,7 +26,7 @@ export function Export({ navigation, route }: RouteProps<"Export">) {
   const { values } = form;
   const { classes } = useClasses();
   const { classRoom, subjects } = useClass(values.classId);
-  const bind = (field: "mode" | "month" | "start" | "end") => ({
+  const bind = (field: "mode" | "start" | "end") => ({
     value: values[field],
     onChange: form.handleChange(field),
   });
@@ -60,15 +62,20 @@ export function Export({ navigation, route }: RouteProps<"Export">) {
       <RestoreBanner />
       <Segmented label="Period" options={MODES} {...bind("mode")} />
       {values.mode === "month" ? (
-        <MonthStepper {...bind("month")} />
+        <MonthStepper
+          value={values.month}
+          onChange={(month) => form.setValues({ ...values, month, ...monthAround(month) })}
+        />
       ) : (
         <>
           <Labelled label="Start date">
             <RangeEndStepper label="Start date" {...bind("start")} />
           </Labelled>
-          <Labelled label="End date" error={form.errors.end}>
-            <RangeEndStepper label="End date" {...bind("end")} />
-          </Labelled>
+          <Reveal when={form.errors.end && form.submitCount}>
+            <Labelled label="End date" error={form.errors.end}>
+              <RangeEndStepper label="End date" {...bind("end")} />
+            </Labelled>
+          </Reveal>
         </>
       )}
       <ClassChoice

@@ -10,20 +10,17 @@ import { MarkingCounter } from "@desktally/ui/seats/MarkingCounter";
 import { Screen } from "@desktally/ui/layout/Screen";
 import { useMarking } from "@desktally/ui/seats/useMarking";
 import { useOverlays } from "@desktally/ui/overlays/useOverlays";
-import { useEffect } from "react";
 import { LinkStatus } from "../../components/LinkStatus";
 import { useSystemBack } from "../../hooks/useSystemBack";
 import { useSession } from "../../hooks/useSession";
 
 export function Count({ grant }: { grant: Grant }) {
   const session = useSession();
-  const { ask, dismissAll } = useOverlays();
+  const { ask } = useOverlays();
   const marking = useMarking({
     initial: session.keptSeats() ?? blankSeats(grant),
     keep: session.keep,
   });
-  // The session can end under an open question, which then has nothing left to ask about.
-  useEffect(() => dismissAll, [dismissAll]);
 
   async function submit() {
     const seats = marking.current();

@@ -32,7 +32,7 @@ export function Button({
   const ink = filled ? "onPrimary" : tone;
   return (
     <Touch
-      onPress={() => void onPress()}
+      onPress={onPress}
       disabled={disabled || busy}
       aria-busy={busy}
       style={[

@@ -10,14 +10,15 @@ interface Props {
   tone?: Tone;
   dashed?: boolean;
   disabled?: boolean;
+  repeats?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, tone = "muted", dashed, disabled }: Props) {
+export function IconButton({ icon, label, tone = "muted", dashed, disabled, ...touch }: Props) {
   const styles = useStyles();
   return (
     <Touch
       aria-label={label}
-      onPress={() => void onPress()}
+      {...touch}
       disabled={disabled}
       style={[styles.button, dashed && styles.dashed, disabled && styles.disabled]}
     >

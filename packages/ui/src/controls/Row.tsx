@@ -62,7 +62,7 @@ export function Row({
         <Touch
           role={radio ? "radio" : "button"}
           aria-checked={chosen}
-          onPress={() => void onPress()}
+          onPress={onPress}
           style={styles.main}
         >
           {content}

@@ -1,17 +1,31 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { memo } from "react";
-import { usePalette } from "../theme";
+import { StyleSheet, Text } from "react-native";
+import { useInks } from "../theme";
 import type { Tone } from "../tokens";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface Props {
-  name: IconName;
+  /** Without one, the icon keeps its line and shows nothing. */
+  name: IconName | undefined;
   size?: number;
   tone?: Tone;
 }
 
-/** Decoration only: the control around it carries the accessible name. */
+/** A character of the icon font, which Shell has loaded. The control around it carries the name. */
 export const Icon = memo(function Icon({ name, size = 20, tone = "muted" }: Props) {
-  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, useInks()[tone], { fontSize: size }]}
+    >
+      {name ? String.fromCodePoint(Number(Ionicons.glyphMap[name])) : " "}
+    </Text>
+  );
+});
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: "none" },
 });

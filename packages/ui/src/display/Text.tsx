@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
-import { themed } from "../theme";
+import { useInks } from "../theme";
 import { typeScale, type Tone } from "../tokens";
 
 interface Props extends TextProps {
@@ -22,9 +22,5 @@ export function Text({ kind = "body", tone = "text", centred, heading, style, ..
     />
   );
 }
-
-const useInks = themed((palette) =>
-  Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }])),
-);
 
 const styles = StyleSheet.create({ ...typeScale, centred: { textAlign: "center" } });

@@ -1,8 +1,9 @@
-import type { ReactNode, Ref } from "react";
+import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themed } from "../theme";
 import { size, space } from "../tokens";
+import { useNewViewport, ViewportContext } from "./useViewport";
 
 interface Props {
   header?: ReactNode;
@@ -10,31 +11,38 @@ interface Props {
   footer?: ReactNode;
   /** The body is a list that scrolls by itself. */
   list?: boolean;
-  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
-export function Screen({ header, footer, list, scrollRef, children }: Props) {
+export function Screen({ header, footer, list, children }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.ground}>
       <View role="main" style={[styles.column, { paddingTop: top, paddingBottom: bottom }]}>
         {header}
-        {list ? (
-          children
-        ) : (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}
-          >
-            {children}
-          </ScrollView>
-        )}
+        {list ? children : <Body>{children}</Body>}
         {!!footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
+  );
+}
+
+function Body({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const viewport = useNewViewport();
+  const { frame, scroller, onScroll } = viewport;
+  return (
+    <View ref={frame} collapsable={false} style={styles.frame}>
+      <ScrollView
+        ref={scroller}
+        onScroll={onScroll}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.body}
+      >
+        <ViewportContext value={viewport}>{children}</ViewportContext>
+      </ScrollView>
+    </View>
   );
 }
 
@@ -50,6 +58,7 @@ export const bodyLayout = {
 const useStyles = themed((palette) => ({
   ground: { flex: 1, backgroundColor: palette.background },
   column: { flex: 1, width: "100%", maxWidth: size.column, alignSelf: "center" },
+  frame: { flex: 1 },
   body: bodyLayout,
   footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
 }));

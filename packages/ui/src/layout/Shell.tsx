@@ -3,11 +3,13 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { useFonts } from "expo-font";
 import { hide as hideSplash } from "expo-splash-screen";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { StatusBar, useColorScheme } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { Failure } from "../display/Failure";
+import { CoverLayer } from "../overlays/CoverLayer";
+import { CoversContext, createCovers } from "../overlays/covers";
 import { Header } from "./Header";
 import { Screen } from "./Screen";
 import { SchemeContext } from "../theme";
@@ -17,6 +19,7 @@ import { palettes } from "../tokens";
 export function Shell({ children }: { children: ReactNode }) {
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
   const [fontsLoaded, fontError] = useFonts({ Fredoka_500Medium, ...Ionicons.font });
+  const [covers] = useState(createCovers);
   const ready = fontsLoaded || !!fontError;
 
   useEffect(() => void setBackgroundColorAsync(palettes[scheme].background), [scheme]);
@@ -28,7 +31,10 @@ export function Shell({ children }: { children: ReactNode }) {
     <SchemeContext value={scheme}>
       <StatusBar barStyle={scheme === "dark" ? "light-content" : "dark-content"} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        {ready && <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>}
+        <CoversContext value={covers}>
+          {ready && <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>}
+          <CoverLayer />
+        </CoversContext>
       </SafeAreaProvider>
     </SchemeContext>
   );

@@ -2,28 +2,40 @@ import { useDeferredValue, useState, type ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
-import { createOverlays, OverlayContext } from "./controller";
-import { Toast } from "./Toast";
 import { themed } from "../theme";
 import { space } from "../tokens";
+import { LayersContext } from "./controller";
+import { CoverLayer } from "./CoverLayer";
+import { createLayers, type Layers } from "./layers";
+import { OverlayScope } from "./OverlayScope";
+import { Toast } from "./Toast";
+
+export function OverlayHost({ children }: { children: ReactNode }) {
+  const [layers] = useState(createLayers);
+  return (
+    <LayersContext value={layers}>
+      <OverlayScope>{children}</OverlayScope>
+      <Stage store={layers.store} />
+    </LayersContext>
+  );
+}
 
 /**
  * Every sheet and dialog shares this one modal, because iOS cannot present a modal while another is
  * up or closing. Only the top layer shows; those under it keep their state.
  */
-export function OverlayHost({ children }: { children: ReactNode }) {
+function Stage({ store }: Pick<Layers, "store">) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [overlays] = useState(createOverlays);
-  const { layers, toast } = useStore(overlays.store);
+  const { layers, toast } = useStore(store);
   const top = layers.at(-1);
   // Lagging by a render keeps the modal up when one layer closes and the next opens at once.
   const previous = useDeferredValue(top);
   const shown = top ?? previous;
+  const toastView = toast && <Toast key={toast.id} text={toast.text} />;
   return (
-    <OverlayContext value={overlays}>
-      {children}
-      {toast && <Toast key={toast.id} text={toast.text} onDone={overlays.endToast} />}
+    <>
+      {!shown && toastView}
       <Modal
         visible={!!shown}
         aria-label={shown?.title}
@@ -42,9 +54,12 @@ export function OverlayHost({ children }: { children: ReactNode }) {
               {layer.content}
             </View>
           ))}
+          {/* In a view of its own, the toast rises with the keyboard. */}
+          <View style={styles.toastLine}>{toastView}</View>
         </KeyboardAvoidingView>
+        <CoverLayer />
       </Modal>
-    </OverlayContext>
+    </>
   );
 }
 
@@ -52,4 +67,5 @@ const useStyles = themed((palette) => ({
   stage: { flex: 1, backgroundColor: palette.scrim },
   layer: { flex: 1, alignItems: "center" },
   covered: { display: "none" },
+  toastLine: { height: 0 },
 }));

@@ -1,37 +1,65 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View, type GestureResponderEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Header } from "../layout/Header";
 import { IconButton } from "../controls/IconButton";
+import { Header } from "../layout/Header";
 import { bodyLayout } from "../layout/Screen";
 import { themed } from "../theme";
 import { radius, size, space } from "../tokens";
 import { Entrance } from "./Entrance";
+import { useCovers } from "./useCovers";
 
 interface Props {
   title: string;
+  subtitle?: string;
   onClose: () => void;
-  /** The content is rows, which bring their own padding. */
-  rows?: boolean;
   children: ReactNode;
 }
 
-export function Sheet({ title, onClose, rows, children }: Props) {
+export function Sheet({ title, subtitle, onClose, children }: Props) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const covers = useCovers();
+
+  function pressOutside({ nativeEvent }: GestureResponderEvent) {
+    if (covers.claim(nativeEvent)) onClose();
+  }
+
   return (
     <>
       <View
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={() => onClose()}
+        onResponderRelease={pressOutside}
       />
       <Entrance rise={120} style={[styles.sheet, { paddingBottom: bottom + space.sm }]}>
-        <Header title={title} right={<IconButton icon="close" label="Close" onPress={onClose} />} />
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!rows && bodyLayout}>
-          {children}
-        </ScrollView>
+        <Header
+          title={title}
+          subtitle={subtitle}
+          right={<IconButton icon="close" label="Close" onPress={onClose} />}
+        />
+        {children}
       </Entrance>
+    </>
+  );
+}
+
+interface BodyProps {
+  /** The content is rows, which bring their own padding. */
+  rows?: boolean;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function SheetBody({ rows, footer, children }: BodyProps) {
+  const styles = useStyles();
+  return (
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!rows && bodyLayout}>
+        {children}
+      </ScrollView>
+      {!!footer && <View style={styles.footer}>{footer}</View>}
     </>
   );
 }
@@ -46,4 +74,5 @@ const useStyles = themed((palette) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
+  footer: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 }));

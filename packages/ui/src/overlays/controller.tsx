@@ -1,17 +1,10 @@
 import { createContext, type ReactNode } from "react";
-import { createStore } from "zustand";
-import type { IconName } from "../display/Icon";
 import { Row } from "../controls/Row";
+import type { IconName } from "../display/Icon";
 import type { Tone } from "../tokens";
 import { Dialog, type Question } from "./Dialog";
-import { Sheet } from "./Sheet";
-
-interface Layer {
-  id: number;
-  title: string;
-  content: ReactNode;
-  dismiss: () => void;
-}
+import type { Layers } from "./layers";
+import { Sheet, SheetBody } from "./Sheet";
 
 interface MenuEntry {
   title: string;
@@ -23,6 +16,26 @@ interface MenuEntry {
 }
 
 type LossQuestion = Omit<Question<string>, "answers" | "danger"> & { verb: string };
+type Close<T> = (result?: T) => void;
+
+export interface Overlays {
+  /** A sheet whose content is a form or text, or with `body` "rows" rows, or with "own" a `SheetBody`. */
+  sheet<T>(
+    title: string,
+    render: (close: Close<T>) => ReactNode,
+    options?: { subtitle?: string; body?: "rows" | "own" },
+  ): Promise<T | undefined>;
+  /** Resolves to the chosen answer, or to undefined for the way out. */
+  ask<const Answer extends string>(question: Question<Answer>): Promise<Answer | undefined>;
+  /** Asks before something is destroyed, with `verb` on the one button that goes ahead. */
+  confirmLoss(question: LossQuestion): Promise<boolean>;
+  /** Says what has happened. Unlike the rest, it stays when its screen goes. */
+  tell(title: string, message: string): Promise<void>;
+  /** Runs the chosen entry. Entries that are `false` are left out. */
+  menu(title: string, entries: (MenuEntry | false)[]): Promise<void>;
+  toast(text: string): void;
+  isAnyOpen(): boolean;
+}
 
 const DISCARD_TYPING = {
   title: "Discard what you typed?",
@@ -31,83 +44,84 @@ const DISCARD_TYPING = {
   cancel: "Keep editing",
 };
 
+export const LayersContext = createContext<Layers | null>(null);
+export const OverlayContext = createContext<Overlays | null>(null);
 /** Lets a sheet's content say whether dismissing it would lose something. */
 export const GuardContext = createContext<(guarded: boolean) => void>(() => {});
 
-export function createOverlays() {
-  const store = createStore(() => ({
-    layers: [] as Layer[],
-    toast: null as { id: number; text: string } | null,
-  }));
-  let lastId = 0;
+/** The overlays of one screen or sheet. When it goes, they close as if dismissed, and no more open. */
+export function createOverlayScope(layers: Layers) {
+  const closers = new Set<() => void>();
+  let present = true;
 
-  /** Shows a layer until it closes with a result, or is dismissed without one. */
-  function open<T>(
-    title: string,
-    render: (close: (result?: T) => void, dismiss: () => void) => ReactNode,
-  ) {
+  function open<T>(title: string, render: (close: Close<T>, dismiss: () => void) => ReactNode) {
     return new Promise<T | undefined>((resolve) => {
-      const id = ++lastId;
-      const close = (result?: T) => {
-        store.setState(({ layers }) => ({ layers: layers.filter((layer) => layer.id !== id) }));
-        resolve(result);
-      };
+      if (!present) return resolve(undefined);
+      const inner = createOverlayScope(layers);
       let guarded = false;
-      const dismiss = async () => {
-        if (!guarded || (await confirmLoss(DISCARD_TYPING))) close();
-      };
+
+      function close(result?: T) {
+        closers.delete(close);
+        inner.setPresent(false);
+        remove();
+        resolve(result);
+      }
+      async function dismiss() {
+        if (!guarded || (await inner.overlays.confirmLoss(DISCARD_TYPING))) close();
+      }
+      function guard(on: boolean) {
+        guarded = on;
+      }
+
       const content = (
-        <GuardContext value={(on) => (guarded = on)}>{render(close, dismiss)}</GuardContext>
+        <OverlayContext value={inner.overlays}>
+          <GuardContext value={guard}>{render(close, dismiss)}</GuardContext>
+        </OverlayContext>
       );
-      const layer = { id, title, content, dismiss };
-      store.setState(({ layers }) => ({ layers: [...layers, layer] }));
+      const remove = layers.add({ title, content, dismiss });
+      closers.add(close);
     });
   }
 
-  const sheet = <T,>(
-    title: string,
-    render: (close: (result?: T) => void) => ReactNode,
-    { rows = false } = {},
-  ) =>
-    open<T>(title, (close, dismiss) => (
-      <Sheet title={title} rows={rows} onClose={dismiss}>
-        {render(close)}
-      </Sheet>
-    ));
+  const overlays: Overlays = {
+    sheet: (title, render, { subtitle, body } = {}) =>
+      open(title, (close, dismiss) => (
+        <Sheet title={title} subtitle={subtitle} onClose={dismiss}>
+          {body === "own" ? (
+            render(close)
+          ) : (
+            <SheetBody rows={body === "rows"}>{render(close)}</SheetBody>
+          )}
+        </Sheet>
+      )),
 
-  /** Resolves to the chosen answer, or to undefined for the way out. */
-  const ask = <const Answer extends string>(
-    question: Question<Answer>,
-  ): Promise<Answer | undefined> =>
-    open<Answer>(question.title, (close) => <Dialog {...question} onAnswer={close} />);
+    ask: (question) => open(question.title, (close) => <Dialog {...question} onAnswer={close} />),
 
-  /** Asks before something is destroyed, with `verb` on the one button that goes ahead. */
-  const confirmLoss = async ({ verb, ...question }: LossQuestion): Promise<boolean> =>
-    (await ask({ ...question, answers: [verb], danger: verb })) === verb;
+    confirmLoss: async ({ verb, ...question }) =>
+      (await overlays.ask({ ...question, answers: [verb], danger: verb })) === verb,
 
-  return {
-    store,
-    sheet,
-    ask,
-    confirmLoss,
-    /** Runs the chosen entry. Entries that are `false` are left out. */
-    async menu(title: string, entries: (MenuEntry | false)[]) {
-      const chosen = await sheet<MenuEntry>(
-        title,
-        (close) =>
-          entries.map(
-            (entry, index) => entry && <Row key={index} {...entry} onPress={() => close(entry)} />,
-          ),
-        { rows: true },
-      );
+    async tell(title, message) {
+      await createOverlayScope(layers).overlays.ask({ title, message });
+    },
+
+    async menu(title, entries) {
+      const rows = (close: Close<MenuEntry>) =>
+        entries.map(
+          (entry, index) => entry && <Row key={index} {...entry} onPress={() => close(entry)} />,
+        );
+      const chosen = await overlays.sheet(title, rows, { body: "rows" });
       await chosen?.run();
     },
-    dismissAll: () => store.getState().layers.forEach((layer) => layer.dismiss()),
-    toast: (text: string) => store.setState({ toast: { id: ++lastId, text } }),
-    endToast: () => store.setState({ toast: null }),
+
+    toast: layers.toast,
+    isAnyOpen: () => layers.store.getState().layers.length > 0,
+  };
+
+  return {
+    overlays,
+    setPresent(now: boolean) {
+      present = now;
+      if (!present) closers.forEach((close) => close());
+    },
   };
 }
-
-export type Overlays = ReturnType<typeof createOverlays>;
-
-export const OverlayContext = createContext<Overlays | null>(null);

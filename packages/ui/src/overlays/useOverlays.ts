@@ -9,5 +9,5 @@ export const useOverlays = () => useContext(OverlayContext)!;
 /** While a sheet's form holds typed text, dismissing the sheet asks first. */
 export function useDismissGuard(hasTyping: boolean) {
   const guard = useContext(GuardContext);
-  useEffect(() => void guard(hasTyping), [guard, hasTyping]);
+  useEffect(() => guard(hasTyping), [guard, hasTyping]);
 }

@@ -12,6 +12,7 @@ export function MarkingActions({ marking, children }: { marking: Marking; childr
     <Inline wrap>
       <IconButton
         dashed
+        repeats
         icon="arrow-undo-outline"
         label="Undo"
         tone="primary"

@@ -1,22 +1,15 @@
 import { STATE_WORDS } from "@desktally/core/phrases";
-import Ionicons from "@expo/vector-icons/Ionicons";
 import { memo } from "react";
-import { View } from "react-native";
+import { View, type NativeSyntheticEvent } from "react-native";
+import { useStore, type StoreApi } from "zustand";
+import { pressedLook } from "../controls/Touch";
 import { Icon } from "../display/Icon";
 import { Text } from "../display/Text";
 import { themed } from "../theme";
-import { radius, wash, type Tone } from "../tokens";
-import { Touch } from "../controls/Touch";
+import { radius, size, wash, type Tone } from "../tokens";
 import { MARKS, type SeatLook } from "./looks";
 
-const HOLD_MS = 350;
-/** As characters of the icon font, so that a tap changes text and mounts nothing. */
-const GLYPHS = Object.fromEntries(
-  MARKS.map(({ status, glyph }) => [
-    status,
-    String.fromCodePoint(Number(Ionicons.glyphMap[glyph])),
-  ]),
-);
+const GLYPHS = Object.fromEntries(MARKS.map(({ status, glyph }) => [status, glyph]));
 const HOLD_ACTIONS = [{ name: "previous", label: "Previous status" }];
 const INKS: Record<SeatLook, Tone> = {
   active: "primary",
@@ -27,7 +20,10 @@ const INKS: Record<SeatLook, Tone> = {
   vacant: "onDivider",
 };
 
+export type PressedSeats = StoreApi<{ seats: number[] }>;
+
 interface Props {
+  pressed: PressedSeats;
   seat: number;
   look: SeatLook;
   disabled: boolean;
@@ -37,7 +33,9 @@ interface Props {
   onHold?: (seat: number) => void;
 }
 
+/** The grid handles fingers and the mouse. A seat itself answers the keyboard and screen readers. */
 export const Seat = memo(function Seat({
+  pressed,
   seat,
   look,
   disabled,
@@ -47,17 +45,28 @@ export const Seat = memo(function Seat({
   onHold,
 }: Props) {
   const styles = useStyles();
+  const isPressed = useStore(pressed, ({ seats }) => seats.includes(seat));
+  const press = disabled ? undefined : () => onPress?.(seat);
   const hold = onHold && !disabled ? () => onHold(seat) : undefined;
+
+  function click({ nativeEvent }: NativeSyntheticEvent<object>) {
+    const byPointer = "detail" in nativeEvent && nativeEvent.detail !== 0;
+    if (!byPointer) press?.();
+  }
+
   return (
-    <Touch
+    <View
+      accessible
+      role="button"
       aria-label={`Seat ${seat}, ${look === "active" ? look : STATE_WORDS[look]}${flagged ? ", differs" : ""}`}
-      disabled={disabled}
-      onPress={() => onPress?.(seat)}
-      onLongPress={hold}
-      delayLongPress={HOLD_MS}
+      aria-disabled={disabled}
+      tabIndex={disabled ? -1 : 0}
+      // Android sends this for a key or TalkBack. React Native's TypeScript types leave it out.
+      {...{ onClick: click }}
+      onAccessibilityTap={press}
       accessibilityActions={hold && HOLD_ACTIONS}
       onAccessibilityAction={hold}
-      style={[styles.seat, styles[look]]}
+      style={[styles.seat, styles[look], isPressed && pressedLook]}
     >
       <Text
         kind="section"
@@ -67,17 +76,13 @@ export const Seat = memo(function Seat({
       >
         {seat}
       </Text>
-      {withGlyph && (
-        <Text aria-hidden allowFontScaling={false} tone={INKS[look]} style={styles.glyph}>
-          {GLYPHS[look] ?? " "}
-        </Text>
-      )}
+      {withGlyph && <Icon name={GLYPHS[look]} size={14} tone={INKS[look]} />}
       {flagged && (
         <View style={styles.flag}>
           <Icon name="swap-horizontal" size={12} tone="background" />
         </View>
       )}
-    </Touch>
+    </View>
   );
 });
 
@@ -87,7 +92,7 @@ const useStyles = themed((palette) => ({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.card,
-    borderWidth: 1,
+    borderWidth: size.seatStroke,
   },
   active: { backgroundColor: wash(palette.primary), borderColor: palette.primary },
   notSubmitted: { backgroundColor: palette.surface, borderColor: palette.outline },
@@ -97,7 +102,6 @@ const useStyles = themed((palette) => ({
   vacant: { backgroundColor: palette.divider, borderColor: palette.divider },
   number: { fontWeight: "700", lineHeight: 21, fontVariant: ["tabular-nums"], userSelect: "none" },
   struck: { fontWeight: "400", textDecorationLine: "line-through" },
-  glyph: { fontFamily: Ionicons.getFontFamily(), height: 15, lineHeight: 15, userSelect: "none" },
   flag: {
     position: "absolute",
     bottom: -4,

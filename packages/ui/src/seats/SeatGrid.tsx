@@ -1,10 +1,14 @@
 import type { SeatsPerRow } from "@desktally/core/entities";
 import { seatNumbers } from "@desktally/core/roster";
-import { seatStates, type Seats } from "@desktally/core/seats";
-import { memo, useState } from "react";
+import { isOccupied, seatStates, type Seats } from "@desktally/core/seats";
+import { memo, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { Seat } from "./Seat";
-import { size, space } from "../tokens";
+import { createStore } from "zustand";
+import { boxOf, useViewport } from "../layout/useViewport";
+import { size } from "../tokens";
+import { gridHeight, isInside, planGrid, seatAt, type GridRow } from "./geometry";
+import { Seat, type PressedSeats } from "./Seat";
+import { useFingers } from "./useFingers";
 
 const TALLEST = 68;
 
@@ -22,44 +26,57 @@ interface Props {
 
 /** The one seat grid. Its rows share the height on offer, and never go below a thumb's size. */
 export function SeatGrid({ seats, perRow, ...shared }: Props) {
+  const { editsRoster, onPress, onHold } = shared;
   const [height, setHeight] = useState<number>();
-  const columns = perRow ?? (seats.length <= 25 ? 5 : seats.length <= 42 ? 6 : 7);
-  const rows = Math.ceil(seats.length / columns);
-  const spare = useWindowDimensions().width - 2 * space.lg - columns * size.target;
-  const gap = Math.max(2, Math.min(space.sm, Math.floor(spare / (columns - 1))));
-  const heightAt = (rowHeight: number) =>
-    rows * ((shared.editsRoster ? size.control : rowHeight) + gap) - gap;
+  const [pressed] = useState(() => createStore(() => ({ seats: [] as number[] })));
+  const grid = useRef<View>(null);
+  const viewport = useViewport()!;
+  const plan = planGrid(seats, perRow, useWindowDimensions().width);
+  const heightAt = (rowHeight: number) => gridHeight(plan, editsRoster ? size.control : rowHeight);
+
+  const touchHandlers = useFingers({
+    onHold,
+    onPress: (seat) => onPress?.(seat),
+    onPressedChange: (seats) => pressed.setState({ seats }),
+    async findSeat(x, y) {
+      const [whole, shown] = await Promise.all([
+        boxOf(grid.current),
+        boxOf(viewport.frame.current),
+      ]);
+      // A second finger is reported wherever it lands, even on a footer that hides some rows.
+      const seat = isInside(shown, x, y) ? seatAt(plan, whole, x, y) : null;
+      return seat && (editsRoster || isOccupied(seats, seat)) ? seat : null;
+    },
+  });
 
   return (
     <View
+      ref={grid}
+      {...(onPress && touchHandlers)}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || undefined)}
       style={[styles.grid, { height: heightAt(size.target), maxHeight: heightAt(TALLEST) }]}
     >
       {/* Out of the flow and pinned to the measured height, so that a tap lays out one row, not all. */}
-      <View style={[StyleSheet.absoluteFill, { gap, height }]}>
-        {seatNumbers(rows).map((row) => {
-          const before = (row - 1) * columns;
-          return (
-            <SeatRow
-              key={row}
-              {...shared}
-              seats={seats.slice(before, before + columns)}
-              before={before}
-              columns={columns}
-              gap={gap}
-            />
-          );
-        })}
+      <View style={[StyleSheet.absoluteFill, { gap: plan.gap, height }]}>
+        {plan.rows.map((row) => (
+          <SeatRow
+            key={row.before}
+            {...shared}
+            {...row}
+            columns={plan.columns}
+            gap={plan.gap}
+            pressed={pressed}
+          />
+        ))}
       </View>
     </View>
   );
 }
 
-interface RowProps extends Omit<Props, "perRow"> {
-  /** The number of seats in the rows above. */
-  before: number;
+interface RowProps extends Omit<Props, "perRow">, GridRow {
   columns: number;
   gap: number;
+  pressed: PressedSeats;
 }
 
 const SeatRow = memo(function SeatRow({
@@ -69,7 +86,7 @@ const SeatRow = memo(function SeatRow({
   gap,
   editsRoster,
   flagged,
-  ...handlers
+  ...shared
 }: RowProps) {
   const states = seatStates(seats);
   return (
@@ -83,10 +100,10 @@ const SeatRow = memo(function SeatRow({
             key={seat}
             seat={seat}
             look={editsRoster && state !== "vacant" ? "active" : state}
-            disabled={!handlers.onPress || (!editsRoster && state === "vacant")}
+            disabled={!shared.onPress || (!editsRoster && state === "vacant")}
             withGlyph={!editsRoster}
             flagged={!!flagged?.includes(seat)}
-            {...handlers}
+            {...shared}
           />
         );
       })}
@@ -97,6 +114,6 @@ const SeatRow = memo(function SeatRow({
 const styles = StyleSheet.create({
   grid: { flexGrow: 1 },
   row: { flex: 1, flexDirection: "row" },
-  // The padding stands for a seat's border, so that a short last row keeps the same widths.
-  filler: { flex: 1, padding: 1 },
+  // With a seat's border, a short last row keeps the same widths.
+  filler: { flex: 1, borderWidth: size.seatStroke, borderColor: "transparent" },
 });

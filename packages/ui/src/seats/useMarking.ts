@@ -20,7 +20,10 @@ function createMarking({ initial, keep }: Options, toast: (text: string) => void
   }));
   const current = () => store.getState().seats;
 
+  let frozen = false;
+
   function show(seats: Seats, earlier: Seats[]) {
+    if (frozen) return;
     store.setState({ seats, counts: tally(seats), earlier });
     // A device without haptics marks just the same.
     selectionAsync().catch(() => {});
@@ -35,6 +38,15 @@ function createMarking({ initial, keep }: Options, toast: (text: string) => void
     store,
     current,
     replace,
+    /** A mark made while the marks are being saved would look saved, and not be. */
+    async whileFrozen<T>(work: () => Promise<T>) {
+      frozen = true;
+      try {
+        return await work();
+      } finally {
+        frozen = false;
+      }
+    },
     next: (seat: number) => replace(stepSeat(current(), seat, 1)),
     previous: (seat: number) => replace(stepSeat(current(), seat, -1)),
     markAll() {

@@ -1,18 +1,15 @@
 import { formatDay, type Day } from "@desktally/core/days";
 import { dotted } from "@desktally/core/phrases";
 import { seatsIn } from "@desktally/core/seats";
-import { Card } from "@desktally/ui/display/Card";
 import { IconButton } from "@desktally/ui/controls/IconButton";
-import { Text } from "@desktally/ui/display/Text";
-import { size, space } from "@desktally/ui/tokens";
 import { Touch } from "@desktally/ui/controls/Touch";
-import type { Marking } from "@desktally/ui/seats/useMarking";
+import { Text } from "@desktally/ui/display/Text";
 import { useOverlays } from "@desktally/ui/overlays/useOverlays";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import type { Marking } from "@desktally/ui/seats/useMarking";
+import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { useCopy } from "../../../hooks/useCopy";
-
-const MAX_SCALE = 1.5;
+import { BarText, FixedBar } from "./FixedBar";
 
 const listMissing = ({ seats }: { seats: string }) =>
   seatsIn(seats, "notSubmitted").join(", ") || "none";
@@ -23,24 +20,23 @@ interface Props {
   date: Day;
 }
 
-/** The seats to read aloud. Its height is fixed, so a list too long for it opens in full on a tap. */
+/** The seats to read aloud. A list too long for the bar opens in full on a tap. */
 export function MissingSeats({ marking, title, date }: Props) {
   const { ask } = useOverlays();
   const copy = useCopy();
-  const height = size.control * Math.max(1, Math.min(useWindowDimensions().fontScale, MAX_SCALE));
   const missing = () => listMissing(marking.store.getState());
   return (
-    <Card style={styles.bar}>
+    <FixedBar>
       <Touch
         onPress={() => ask({ title: "Not submitted", message: missing() })}
-        style={[styles.list, { height }]}
+        style={styles.list}
       >
-        <Text tone="muted" numberOfLines={2} maxFontSizeMultiplier={MAX_SCALE}>
+        <BarText>
           Not submitted{" "}
           <Text kind="label">
             <Numbers marking={marking} />
           </Text>
-        </Text>
+        </BarText>
       </Touch>
       <IconButton
         icon="copy-outline"
@@ -48,7 +44,7 @@ export function MissingSeats({ marking, title, date }: Props) {
         label="Copy the list"
         onPress={() => copy(`${dotted(title, formatDay(date))}\nNot submitted: ${missing()}`)}
       />
-    </Card>
+    </FixedBar>
   );
 }
 
@@ -57,6 +53,5 @@ function Numbers({ marking }: { marking: Marking }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", alignItems: "center" },
-  list: { flex: 1, justifyContent: "center", paddingLeft: space.md },
+  list: { flex: 1, alignSelf: "stretch", justifyContent: "center" },
 });

@@ -13,6 +13,7 @@ import type { OpenCheck } from "../../../state/check";
 import { useCheck } from "../functions/useCheck";
 import { MissingSeats } from "./MissingSeats";
 import { OlderRoster } from "./OlderRoster";
+import { UnsavedMarks } from "./UnsavedMarks";
 
 interface Props {
   check: OpenCheck;
@@ -23,7 +24,7 @@ interface Props {
 export function OpenedCheck({ check, details: { classRoom, title }, date }: Props) {
   const navigation = useNavigation();
   const today = useToday();
-  const { marking, save } = useCheck(check, title);
+  const { marking, save } = useCheck(check, title, date);
   return (
     <Screen
       header={
@@ -45,6 +46,9 @@ export function OpenedCheck({ check, details: { classRoom, title }, date }: Prop
     >
       {date > today && (
         <Banner icon="calendar-outline" text="Future date: this day has not come yet." />
+      )}
+      {check.record && check.initial !== check.untouched && (
+        <UnsavedMarks marking={marking} saved={check.untouched} />
       )}
       <OlderRoster marking={marking} roster={classRoom} />
       <MarkingBoard marking={marking} perRow={classRoom.seatsPerRow} />

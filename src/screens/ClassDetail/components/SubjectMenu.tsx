@@ -10,7 +10,7 @@ export function SubjectMenu({ subject, canReorder }: { subject: Subject; canReor
   const { menuEntries } = useArchiveAndDelete(subject);
   const openSubjectSheet = useSubjectSheet(subject.classId);
   const reorder = () =>
-    sheet("Reorder subjects", () => <ReorderList classId={subject.classId} />, { rows: true });
+    sheet("Reorder subjects", () => <ReorderList classId={subject.classId} />, { body: "rows" });
   const open = () =>
     menu(subject.name, [
       { title: "Rename", icon: "create-outline", run: () => openSubjectSheet(subject) },

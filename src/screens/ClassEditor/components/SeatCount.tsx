@@ -35,6 +35,7 @@ export function SeatCount({ form }: { form: ClassForm }) {
           onChangeText={form.handleChange("studentCount")}
           before={
             <IconButton
+              repeats
               icon="remove"
               tone="primary"
               label="One fewer"
@@ -44,6 +45,7 @@ export function SeatCount({ form }: { form: ClassForm }) {
           }
           after={
             <IconButton
+              repeats
               icon="add"
               tone="primary"
               label="One more"

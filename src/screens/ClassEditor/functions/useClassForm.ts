@@ -50,7 +50,7 @@ const editedFields = (before: ClassFields, after: ClassFields): Partial<ClassFie
 export function useClassForm({ classId, copyOf }: Routes["ClassEditor"]) {
   const navigation = useNavigation<Navigation>();
   const { classes, records } = useServices();
-  const { ask } = useOverlays();
+  const { ask, confirmLoss } = useOverlays();
   const attempt = useAttempt();
   const editing = useClass(classId).classRoom;
   const original = useClass(copyOf);
@@ -94,9 +94,13 @@ export function useClassForm({ classId, copyOf }: Routes["ClassEditor"]) {
     validationSchema: classForm(editing?.archived ? [] : others.map(({ name }) => name)),
     onSubmit: (values) => attempt(() => (editing ? update(values) : create(values))),
   });
-  const leave = useLeaveGuard(
-    form.dirty && (!classId || !!editing),
-    "This class has changes that are not saved.",
+  const leave = useLeaveGuard(form.dirty && (!classId || !!editing), () =>
+    confirmLoss({
+      title: "Discard unsaved changes?",
+      message: "This class has changes that are not saved.",
+      verb: "Discard",
+      cancel: "Keep editing",
+    }),
   );
   return { form, editing, leave };
 }

@@ -25,25 +25,23 @@ const UNFINISHED_RESTORE = {
 export function useExportForm(viewed: Routes["Export"]) {
   const { records, device } = useServices();
   const restoring = useSyncSummary().data?.restoring;
-  const { ask } = useOverlays();
+  const { ask, tell } = useOverlays();
   const attempt = useAttempt();
 
   async function exportCsv(values: Values) {
     if (restoring && !(await ask(UNFINISHED_RESTORE))) return;
     const file = await records.buildExport(filterOf(values));
-    if (!file) {
-      return void ask({
-        title: "Nothing to export",
-        message: "There are no records for this choice. Try other dates or another subject.",
-      });
-    }
+    if (!file)
+      return void tell(
+        "Nothing to export",
+        "There are no records for this choice. Try other dates or another subject.",
+      );
     // Not awaited: a share sheet that never answers must not keep the form busy.
-    device.shareCsv(device.writeCsv(file.fileName, file.text)).catch((error: unknown) =>
-      ask({
-        title: "Could not share the file",
-        message: `Try Export CSV again.\n\n${causeOf(error)}`,
-      }),
-    );
+    device
+      .shareCsv(device.writeCsv(file.fileName, file.text))
+      .catch((error: unknown) =>
+        tell("Could not share the file", `Try Export CSV again.\n\n${causeOf(error)}`),
+      );
   }
 
   const form = useFormik<Values>({

@@ -1,14 +1,27 @@
 import { formatDay } from "@desktally/core/days";
 import { slotOf, type CheckRecord } from "@desktally/core/entities";
 import { describeScore } from "@desktally/core/phrases";
-import type { Seats } from "@desktally/core/seats";
 import { Button } from "@desktally/ui/controls/Button";
+import { SheetBody } from "@desktally/ui/overlays/Sheet";
 import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useState } from "react";
 import { SlotFields } from "../../../components/SlotFields";
 import { useAttempt } from "../../../hooks/useAttempt";
 import { useClass } from "../../../hooks/useClasses";
 import { useServices } from "../../../hooks/useServices";
+import type { MoveLoss } from "../../../state/records";
+
+function lossQuestion(target: string, { saved, unsaved }: MoveLoss) {
+  const losses = [
+    saved && `a record with ${describeScore(saved)}`,
+    unsaved && "an unfinished check",
+  ].filter(Boolean);
+  return {
+    title: saved ? "Replace the other record?" : "Replace the unfinished check?",
+    message: `${target} already has ${losses.join(" and ")}. Moving this one there deletes ${losses.length > 1 ? "both" : "it"}.`,
+    verb: "Replace",
+  };
+}
 
 export function MoveForm({ record, onMoved }: { record: CheckRecord; onMoved: () => void }) {
   const { records } = useServices();
@@ -18,32 +31,19 @@ export function MoveForm({ record, onMoved }: { record: CheckRecord; onMoved: ()
   const [to, setTo] = useState(slotOf(record));
   const target = `${subjects.find(({ id }) => id === to.subjectId)?.name}, ${formatDay(to.date)}`;
 
-  async function move(replacing: Seats | null): Promise<void> {
-    const obstacle = await records.move(record, to, replacing);
-    if (!obstacle) {
+  async function move(agreed?: MoveLoss): Promise<void> {
+    const loss = await records.move(record, to, agreed);
+    if (!loss) {
       toast(`Moved to ${target}`);
       return onMoved();
     }
-    const message = `${target} already has a record with ${describeScore(obstacle.seats)}. Moving this one there deletes it.`;
-    if (
-      await confirmLoss({
-        title: "Replace the other record?",
-        message,
-        verb: "Replace",
-      })
-    ) {
-      await move(obstacle.seats);
-    }
+    if (await confirmLoss(lossQuestion(target, loss))) await move(loss);
   }
 
+  const unmoved = to.date === record.date && to.subjectId === record.subjectId;
   return (
-    <>
+    <SheetBody footer={<Button label="Move" disabled={unmoved} onPress={() => attempt(move)} />}>
       <SlotFields subjects={subjects} value={to} onChange={setTo} />
-      <Button
-        label="Move"
-        disabled={to.date === record.date && to.subjectId === record.subjectId}
-        onPress={() => attempt(() => move(null))}
-      />
-    </>
+    </SheetBody>
   );
 }

@@ -24,7 +24,11 @@ export function RecordMenu({ record, name }: { record: CheckRecord; name: string
         title: "Move",
         detail: "To another date or subject",
         icon: "swap-horizontal",
-        run: () => sheet("Move record", (close) => <MoveForm record={record} onMoved={close} />),
+        run: () =>
+          sheet("Move record", (close) => <MoveForm record={record} onMoved={close} />, {
+            subtitle: `${name} · ${describeScore(record.seats)}`,
+            body: "own",
+          }),
       },
       {
         title: "Delete",

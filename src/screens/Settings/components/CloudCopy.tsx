@@ -8,7 +8,7 @@ import { useSyncState } from "../../../hooks/useSyncState";
 import type { Sync } from "../../../state/sync/sync";
 
 export function CloudCopy({ sync }: { sync: Sync }) {
-  const { ask, confirmLoss, toast } = useOverlays();
+  const { confirmLoss, tell, toast } = useOverlays();
   const attempt = useAttempt();
   const showKey = useOwnKeySheet(sync);
   const askForKey = useRecoveryKeySheet();
@@ -23,11 +23,10 @@ export function CloudCopy({ sync }: { sync: Sync }) {
     });
     if (!answer) return;
     if (await sync.deleteCloudCopy()) return toast("Cloud copy deleted");
-    await ask({
-      title: "The deletion is not confirmed yet",
-      message:
-        "The server did not say whether it erased the copy. DeskTally goes on asking, and Settings shows when it is done.",
-    });
+    await tell(
+      "The deletion is not confirmed yet",
+      "The server did not say whether it erased the copy. DeskTally goes on asking, and Settings shows when it is done.",
+    );
   }
 
   return (

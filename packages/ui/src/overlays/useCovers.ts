@@ -1,0 +1,4 @@
+import { useContext } from "react";
+import { CoversContext } from "./covers";
+
+export const useCovers = () => useContext(CoversContext);
