@@ -60,7 +60,7 @@ test("of two helpers at once, approving one rejects the other; a third withdraws
   await grey.tap("Cancel");
   await expect(page.getByRole("group")).toHaveCount(2);
   await page
-    .getByRole("group", { name: `Red phone, check ${await red.safetyCode()}` })
+    .getByRole("group", { name: `Red phone, safety code ${await red.safetyCode()}` })
     .getByText("Approve", { exact: true })
     .click();
   await red.sees("7B · Math", "0/28");
@@ -161,7 +161,7 @@ test("a double tap on Join does not land on Cancel", async ({ teacher, newHelper
   await page.reload();
   await helper.field("Pairing code").fill(code);
   await helper.button("Join").hover();
-  await helper.doubleTapInto("Show your teacher this check");
+  await helper.doubleTapInto("Show your teacher this safety code");
   await teacher.tap("Approve");
   await helper.sees("7B · Math");
 });

@@ -94,7 +94,7 @@ inEveryLook((inspect) => {
 
       await visitHelper("helper-join", ["Join"], "Enter the six digits");
       await helper.join(await teacher.code());
-      await visitHelper("helper-waiting", [], "Show your teacher this check");
+      await visitHelper("helper-waiting", [], "Show your teacher this safety code");
       await visit("session-request", [], "Approve");
       await visit("session-counting", ["Approve"], "Counting…");
       await visitHelper("helper-count", ["Mark all submitted", /^Seat 9,/], "27/28");

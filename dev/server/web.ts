@@ -2,10 +2,8 @@ import { serve } from "@hono/node-server";
 import { serveStatic } from "@hono/node-server/serve-static";
 import { Hono } from "hono";
 
-const root = "dev/dist";
-
 /** Serves the production web build that the browser tests and benchmarks drive. */
-export function serveWebBuild() {
+export function serveWebBuild(root = "dev/dist") {
   const site = new Hono().use(serveStatic({ root }), serveStatic({ root, path: "index.html" }));
   return new Promise<{ url: string; close: () => void }>((resolve) => {
     const server = serve({ fetch: site.fetch, hostname: "127.0.0.1", port: 0 }, (address) =>

@@ -35,7 +35,9 @@ export function Navigator() {
           <Stack.Screen name="Join" component={Join} />
         )}
         {step.phase === "waiting" && (
-          <Stack.Screen name="Waiting">{() => <Waiting check={step.check} />}</Stack.Screen>
+          <Stack.Screen name="Waiting">
+            {() => <Waiting safetyCode={step.safetyCode} />}
+          </Stack.Screen>
         )}
         {step.phase === "counting" && (
           <Stack.Screen name="Count">{() => <Count grant={step.grant} />}</Stack.Screen>

@@ -67,7 +67,7 @@ export function createSession({ apiUrl, name, storage }: Device) {
         store.setState(({ step }) => ({
           room: { sessionId, expiresAt },
           connected: true,
-          step: step.phase === "joining" ? { phase: "waiting", check: null } : step,
+          step: step.phase === "joining" ? { phase: "waiting", safetyCode: null } : step,
         }));
         if (!keptSeats()) dropMarks();
       },

@@ -39,7 +39,13 @@ export function findClash(name: string, taken: readonly string[]): string | unde
 /** Each of `names` once, in order, without those already `taken`. */
 export function freshNames(names: readonly string[], taken: readonly string[]): string[] {
   const seen = new Set(taken.map(nameKey));
-  return names.filter((name) => !seen.has(nameKey(name)) && seen.add(nameKey(name)));
+  const fresh = [];
+  for (const name of names) {
+    const key = nameKey(name);
+    if (!seen.has(key)) fresh.push(name);
+    seen.add(key);
+  }
+  return fresh;
 }
 
 /** What is wrong with a name, in a form or on the wire. Only forms pass names that are `taken`. */

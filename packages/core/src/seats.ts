@@ -35,9 +35,9 @@ export const blankSeats = ({ studentCount, vacantSeats }: Roster): Seats =>
 
 export function seatsIn(seats: Seats, state: SeatState): number[] {
   const found = [];
-  for (let index = 0; index < seats.length; index++) {
-    if (seats[index] === state[0]) found.push(index + 1);
-  }
+  const letter = state[0]!;
+  for (let at = seats.indexOf(letter); at >= 0; at = seats.indexOf(letter, at + 1))
+    found.push(at + 1);
   return found;
 }
 
@@ -86,3 +86,6 @@ export function reseat(seats: Seats, roster: Roster) {
 
 export const differingSeats = (a: Seats, b: Seats) =>
   seatNumbers(Math.max(a.length, b.length)).filter((seat) => a[seat - 1] !== b[seat - 1]);
+
+export const mostSeats = (records: readonly { seats: Seats }[]) =>
+  records.reduce((most, { seats }) => Math.max(most, seats.length), 0);

@@ -195,8 +195,8 @@ test("a teacher key that differs from the QR code's ends the attempt, with nothi
     reason: "wrongKey",
   });
   expect(teacher.view.requests).toEqual([]);
-  expect(guestOf(teacher, { teacherKey: teacher.key }).state.check).toBe(
-    teacher.view.requests[0].check,
+  expect(guestOf(teacher, { teacherKey: teacher.key }).state.safetyCode).toBe(
+    teacher.view.requests[0].safetyCode,
   );
 });
 
@@ -204,11 +204,11 @@ test("a relay that swaps keys on a typed code yields different checks, and gets 
   const [teacher, impostor] = [teacherWith(), teacherWith()];
   const helper = guestOf(impostor);
   guestOf(teacher);
-  const { check } = helper.state;
+  const { safetyCode } = helper.state;
   expect(check).toMatch(/^\w{4}$/);
-  expect(check).not.toBe(teacher.view.requests[0].check);
+  expect(check).not.toBe(teacher.view.requests[0].safetyCode);
   helper.receive(writePacket({ ...readPacket(helper.traffic[1]), nonce: newNonce() }));
-  expect(helper.state.check).toBe(check);
+  expect(helper.state.safetyCode).toBe(check);
 });
 
 test("the teacher answers 30 commitments, and a repeated one alike", () => {
@@ -293,6 +293,6 @@ test("the handshake gives the values in docs/protocol.md", () => {
   const [teacher, helper] = [share(1, 3), share(2, 4)];
   expect(commitmentTo(sessionId, helper)).toBe("ihYjQvZrDi/y+9f4Z5/ZCxYUBJr91NO4pZn2CinIzy0=");
   expect(
-    openChannel({ sessionId, side: "helper", secretKey: bytes(2), teacher, helper }).check,
+    openChannel({ sessionId, side: "helper", secretKey: bytes(2), teacher, helper }).safetyCode,
   ).toBe("0YH2");
 });

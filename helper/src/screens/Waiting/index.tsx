@@ -7,7 +7,7 @@ import { LinkStatus } from "../../components/LinkStatus";
 import { useSystemBack } from "../../hooks/useSystemBack";
 import { useSession } from "../../hooks/useSession";
 
-export function Waiting({ check }: { check: string | null }) {
+export function Waiting({ safetyCode }: { safetyCode: string | null }) {
   const { leave } = useSession();
   useSystemBack(leave);
   return (
@@ -19,12 +19,12 @@ export function Waiting({ check }: { check: string | null }) {
         icon="hourglass-outline"
         title="Waiting for teacher approval"
         line={
-          check
-            ? "Show your teacher this check. Their screen must show the same."
+          safetyCode
+            ? "Show your teacher this safety code. Their screen must show the same."
             : "Your teacher needs to have DeskTally open."
         }
       >
-        {check && <Text kind="code">{check}</Text>}
+        {safetyCode && <Text kind="code">{safetyCode}</Text>}
       </Empty>
       <LinkStatus />
     </Screen>

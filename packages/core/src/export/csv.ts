@@ -1,10 +1,10 @@
-import Papa from "papaparse";
 import type { CheckRecord, Subject } from "../entities";
 import { STATE_WORDS } from "../phrases";
 import { seatNumbers } from "../roster";
-import { seatStates } from "../seats";
-import { keepAsText } from "./spreadsheet";
+import { mostSeats, seatStates } from "../seats";
+import { oldestFirst } from "../record-order";
 import { tally } from "../tally";
+import { nameCell, toCsvText } from "./table";
 
 const COLUMNS = [
   "Date",
@@ -25,32 +25,16 @@ export function recordsToCsv(
   subjects: readonly Pick<Subject, "id" | "name">[],
   records: readonly CheckRecord[],
 ): string {
-  const classCell = keepAsText(className);
-  const seats = seatNumbers(
-    records.reduce((most, record) => Math.max(most, record.seats.length), 0),
-  );
-  const subjectCells = new Map(
-    subjects.map(({ id, name }, position) => [id, { position, text: keepAsText(name) }]),
-  );
-  const rows = records
-    .map((record) => ({ ...record, subject: subjectCells.get(record.subjectId)! }))
-    .sort((a, b) =>
-      a.date === b.date ? a.subject.position - b.subject.position : a.date < b.date ? -1 : 1,
-    )
-    .map((record) => {
-      const { active, submitted, late, excused, notSubmitted, rate } = tally(record.seats);
-      const words = seatStates(record.seats).map((state) => STATE_WORDS[state]);
-      return [
-        record.date,
-        classCell,
-        record.subject.text,
-        ...[active, submitted, late, excused, notSubmitted, rate],
-        record.source,
-        ...seats.map((seat) => words[seat - 1]),
-      ];
-    });
-  const table = Papa.unparse([[...COLUMNS, ...seats.map((seat) => `Seat ${seat}`)], ...rows], {
-    quotes: (cell: unknown) => typeof cell === "string" && cell.startsWith("'"),
+  const classCell = nameCell(className);
+  const subjectCells = new Map(subjects.map(({ id, name }) => [id, nameCell(name)]));
+  const seatCount = mostSeats(records);
+  const rows = oldestFirst(records, subjects).map(({ date, subjectId, source, seats }) => {
+    const { active, submitted, late, excused, notSubmitted, rate } = tally(seats);
+    const words = seatStates(seats).map((state) => STATE_WORDS[state]);
+    const seatCells = words.join(",") + ",".repeat(seatCount - seats.length);
+    const counts = [active, submitted, late, excused, notSubmitted, rate];
+    return [date, classCell, subjectCells.get(subjectId)!, ...counts, source, seatCells];
   });
-  return `${Papa.BYTE_ORDER_MARK}${table}\r\n`;
+  const header = [...COLUMNS, ...seatNumbers(seatCount).map((seat) => `Seat ${seat}`)];
+  return toCsvText([header, ...rows]);
 }

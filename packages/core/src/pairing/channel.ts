@@ -8,6 +8,12 @@ import { MESSAGES, type Message } from "./messages";
 import type { Sealed } from "./packets";
 import { readTagged } from "./tagged";
 
+const KEY_BYTES = 32;
+const SAFETY_CODE_BYTES = 3;
+const SAFETY_CODE_LENGTH = 4;
+/** A key for each direction, then the safety code. */
+const MATERIAL_BYTES = 2 * KEY_BYTES + SAFETY_CODE_BYTES;
+
 /** One side's public key and nonce, in base64. */
 export interface Share {
   key: string;
@@ -15,7 +21,9 @@ export interface Share {
 }
 
 export function newKeyPair() {
-  const { secretKey, publicKey } = x25519.keygen();
+  const secretKey = x25519.utils.randomSecretKey();
+  // The same key as `keygen` gives, without the tables that it first builds and a phone hardly uses.
+  const publicKey = x25519.scalarMult(secretKey, x25519.GuBytes);
   return { secretKey, key: base64.encode(publicKey) };
 }
 
@@ -42,7 +50,7 @@ function keyMaterial({ sessionId, side, secretKey, teacher, helper }: Handshake)
       secretKey,
       base64.decode((side === "teacher" ? helper : teacher).key),
     );
-    return hkdf(sha256, shared, salt, utf8ToBytes("desktally/1 keys"), 67);
+    return hkdf(sha256, shared, salt, utf8ToBytes("desktally/1 keys"), MATERIAL_BYTES);
   } catch {
     return null;
   }
@@ -53,7 +61,8 @@ export function openChannel(handshake: Handshake) {
   const material = keyMaterial(handshake);
   if (!material) return null;
   const { sessionId, side } = handshake;
-  const [toTeacher, toHelper] = [material.slice(0, 32), material.slice(32, 64)];
+  const toTeacher = material.slice(0, KEY_BYTES);
+  const toHelper = material.slice(KEY_BYTES, 2 * KEY_BYTES);
   const [sendKey, receiveKey] = side === "teacher" ? [toHelper, toTeacher] : [toTeacher, toHelper];
   const cipher = (key: Uint8Array, nonce: Uint8Array, counter: number) =>
     xchacha20poly1305(key, nonce, utf8ToBytes(`${sessionId}:${counter}`));
@@ -62,7 +71,7 @@ export function openChannel(handshake: Handshake) {
 
   return {
     /** The same on both screens only if nobody is in the middle. */
-    check: base32crockford.encode(material.slice(64)).slice(0, 4),
+    safetyCode: base32crockford.encode(material.slice(2 * KEY_BYTES)).slice(0, SAFETY_CODE_LENGTH),
 
     seal(message: Message): Sealed {
       const nonce = randomBytes(24);

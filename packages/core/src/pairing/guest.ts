@@ -14,7 +14,7 @@ import { readPacket, writePacket, type Packet } from "./packets";
 export type GuestEnding = ReasonOf<"reject"> | ReasonOf<"close"> | "unknown" | "full" | "wrongKey";
 
 export type GuestState =
-  | { phase: "waiting"; check: string | null }
+  | { phase: "waiting"; safetyCode: string | null }
   | { phase: "counting"; grant: Grant }
   | { phase: "submitting"; grant: Grant; seats: Seats }
   | { phase: "done"; grant: Grant; seats: Seats }
@@ -35,7 +35,7 @@ export function createGuest({ sessionId, deviceName, teacherKey, send, onChange 
   const share = { key, nonce: newNonce() };
   const commitment = commitmentTo(sessionId, share);
   let channel: Channel | null = null;
-  let state: GuestState = { phase: "waiting", check: null };
+  let state: GuestState = { phase: "waiting", safetyCode: null };
 
   const post = (packet: Packet) => send(writePacket(packet));
   const become = (next: GuestState) => onChange((state = next));
@@ -65,7 +65,7 @@ export function createGuest({ sessionId, deviceName, teacherKey, send, onChange 
     if (teacherKey && teacher.key !== teacherKey) return end("wrongKey");
     channel = openChannel({ sessionId, side: "helper", secretKey, teacher, helper: share });
     if (!channel) return end("wrongKey");
-    become({ phase: "waiting", check: channel.check });
+    become({ phase: "waiting", safetyCode: channel.safetyCode });
     repeat();
   }
 

@@ -5,14 +5,14 @@ import { commitmentTo, newKeyPair, newNonce, openChannel, type Channel } from ".
 import type { Grant, Message, ReasonOf } from "./messages";
 import { readPacket, writePacket, type Packet } from "./packets";
 
-/** So that nobody can try handshakes until two checks happen to match. */
+/** So that nobody can try handshakes until two safety codes happen to match. */
 const MAX_COMMITMENTS = 30;
 const MAX_DEVICE_NAME = 40;
 
 export interface JoinRequest {
   id: string;
   deviceName: string;
-  check: string;
+  safetyCode: string;
 }
 
 export interface HostView {
@@ -103,7 +103,7 @@ export function createHost({
     if (submitted && joiner.decision !== "approved") return refuse(joiner, "already submitted");
     if (joiner.request) return tellDecision(joiner);
     const deviceName = tidyName(name.slice(0, MAX_DEVICE_NAME)) || "Unnamed device";
-    joiner.request = { id: joiner.id, deviceName, check: joiner.channel!.check };
+    joiner.request = { id: joiner.id, deviceName, safetyCode: joiner.channel!.safetyCode };
     report();
   }
 

@@ -2,9 +2,11 @@ import { createView, randomBytes } from "@noble/hashes/utils.js";
 import { isId } from "../text-schemas";
 
 const CODES = 1_000_000;
+/** The next power of two. Drawing again above `CODES` keeps every code equally likely. */
+const DRAWS = 2 ** 20;
 
 export function newCode(): string {
-  const draw = createView(randomBytes(4)).getUint32(0) >>> 12;
+  const draw = createView(randomBytes(4)).getUint32(0) % DRAWS;
   return draw < CODES ? String(draw).padStart(6, "0") : newCode();
 }
 

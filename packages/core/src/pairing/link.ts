@@ -38,8 +38,9 @@ export function openLink({
   let missed = 0;
   let reconnect: ReturnType<typeof setTimeout> | undefined;
 
-  const send = (frame: ClientFrame) =>
-    void (ready && socket?.readyState === WebSocket.OPEN && socket.send(JSON.stringify(frame)));
+  function send(frame: ClientFrame) {
+    if (ready && socket?.readyState === WebSocket.OPEN) socket.send(JSON.stringify(frame));
+  }
   const isOverdue = () => expiresAt !== undefined && Date.now() >= expiresAt;
 
   function abandon() {
@@ -92,9 +93,10 @@ export function openLink({
   }
 
   connect();
-  const heartbeat = setInterval(
-    () => (++missed >= MISSED_PINGS ? drop() : send({ type: "ping" })),
-    PING_MS,
-  );
+  const heartbeat = setInterval(() => {
+    missed++;
+    if (missed >= MISSED_PINGS) drop();
+    else send({ type: "ping" });
+  }, PING_MS);
   return { send, close };
 }

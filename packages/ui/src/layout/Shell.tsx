@@ -22,7 +22,9 @@ export function Shell({ children }: { children: ReactNode }) {
   const [covers] = useState(createCovers);
   const ready = fontsLoaded || !!fontError;
 
-  useEffect(() => void setBackgroundColorAsync(palettes[scheme].background), [scheme]);
+  useEffect(() => {
+    void setBackgroundColorAsync(palettes[scheme].background);
+  }, [scheme]);
   useEffect(() => {
     if (ready) hideSplash();
   }, [ready]);

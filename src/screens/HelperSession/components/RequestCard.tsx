@@ -15,16 +15,16 @@ interface Props {
   replaces: string | undefined;
 }
 
-export function RequestCard({ request: { id, deviceName, check }, pairing, replaces }: Props) {
+export function RequestCard({ request: { id, deviceName, safetyCode }, pairing, replaces }: Props) {
   return (
-    <Card role="group" aria-label={`${deviceName}, check ${check}`}>
+    <Card role="group" aria-label={`${deviceName}, safety code ${safetyCode}`}>
       <Row
         icon="phone-portrait-outline"
         title={deviceName}
-        detail={`Approve only if their screen shows this check.${replaces ? ` That ends the count on ${replaces}.` : ""}`}
+        detail={`Approve only if their screen shows this safety code.${replaces ? ` That ends the count on ${replaces}.` : ""}`}
       />
       <Text kind="code" centred>
-        {check}
+        {safetyCode}
       </Text>
       <Inline style={styles.answers}>
         <Button
