@@ -4,6 +4,7 @@ import { addSubject, moveEntry } from "../src/db/classes";
 import { listDraftSlots, putDraft } from "../src/db/drafts";
 import { removeEntity } from "../src/db/edits";
 import { moveRecord } from "../src/db/records";
+import { putSettings } from "../src/db/settings";
 import { openAccount } from "./support/account";
 import { seedClass } from "./support/classes";
 import { later, recordsOf, syncInTurn, withTwoPhones } from "./support/pair";
@@ -125,3 +126,19 @@ test.each(["correction", "deletion"])(
     ]);
   },
 );
+
+test("a deletion that saw one of two saves made in the same millisecond does not take the other", async () => {
+  const nextDay = { ...slot, date: "2025-03-05" };
+  await later(0, async () => {
+    await phone.save(slot, "snnn");
+    await syncInTurn(phone, tablet);
+    await phone.write((db) => putSettings(db, { clockOffset: 0 }));
+    await phone.save(slot, "ssnn");
+    await syncInTurn(phone, tablet);
+    await phone.write((db) => putSettings(db, { clockOffset: 0 }));
+    await phone.save(nextDay, "llll");
+  });
+  await remove(tablet, "subject");
+  await syncInTurn(phone, tablet);
+  expect(await recordsOf(tablet)).toMatchObject([{ seats: "llll" }, { seats: "ssnn" }]);
+});

@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+import { openDatabaseAsync, type SQLiteBindParams, type SQLiteDatabase } from "expo-sqlite";
 import { loadSample } from "../sample/load";
 import { hasFault } from "./faults";
 
@@ -20,9 +20,14 @@ function withFaults(sqlite: SQLiteDatabase): SQLiteDatabase {
   return Object.assign(Object.create(sqlite), {
     async prepareAsync(query: string) {
       const reads = query.startsWith("select");
-      if (hasFault(reads ? "read" : "write"))
-        throw new Error(reads ? "disk I/O error" : "database or disk is full");
-      return sqlite.prepareAsync(query);
+      const statement = await sqlite.prepareAsync(query);
+      return Object.assign(Object.create(statement), {
+        executeForRawResultAsync(params: SQLiteBindParams) {
+          if (hasFault(reads ? "read" : "write"))
+            throw new Error(reads ? "disk I/O error" : "database or disk is full");
+          return statement.executeForRawResultAsync(params);
+        },
+      });
     },
   });
 }

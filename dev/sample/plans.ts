@@ -25,6 +25,14 @@ export const PLANS: Record<string, SchoolPlan> = {
     days: 366,
     weekends: true,
   },
+  /** The most that Still owed is asked to list. */
+  behind: {
+    classes: [{ name: "10D", studentCount: 60 }],
+    subjects: seatNumbers(12).map((number) => `Subject ${number}`),
+    days: 30,
+    weekends: true,
+    owedShare: 1 / 3,
+  },
   /** Long lists, and names at their limits. */
   crowded: {
     classes: seatNumbers(30).map((number) => ({

@@ -1,10 +1,11 @@
-import type { Slot, Subject } from "@desktally/core/entities";
+import type { Slot } from "@desktally/core/entities";
 import { Labelled } from "@desktally/ui/controls/Labelled";
+import type { ShownSubject } from "../hooks/useClasses";
 import { DayStepper } from "./DayStepper";
 import { SubjectChoices } from "./SubjectChoices";
 
 interface Props {
-  subjects: readonly Subject[];
+  subjects: readonly ShownSubject[];
   value: Slot;
   onChange: (slot: Slot) => void;
 }

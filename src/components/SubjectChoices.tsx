@@ -1,8 +1,9 @@
-import type { Subject } from "@desktally/core/entities";
+import { fullLabel } from "@desktally/core/labels";
 import { ChipChoices } from "@desktally/ui/controls/Choices";
+import type { ShownSubject } from "../hooks/useClasses";
 
 interface Props<Value> {
-  subjects: readonly Subject[];
+  subjects: readonly ShownSubject[];
   value: Value;
   onChange: (subjectId: Value) => void;
   /** Adds a first choice, whose value is null. */
@@ -15,9 +16,9 @@ export function SubjectChoices<Value extends string | null>({
   withAll,
   ...rest
 }: Props<Value>) {
-  const options = subjects.map(({ id, name, archived }) => ({
-    value: id as Value,
-    label: archived ? `${name} (archived)` : name,
+  const options = subjects.map((subject) => ({
+    value: subject.id as Value,
+    label: fullLabel(subject),
   }));
   if (withAll) options.unshift({ value: null as Value, label: "All" });
   return <ChipChoices label="Subject" options={options} {...rest} />;

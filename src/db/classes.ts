@@ -1,4 +1,5 @@
 import { isActive, newId, type ClassFields, type ListedKind } from "@desktally/core/entities";
+import { withLabels } from "@desktally/core/labels";
 import { max } from "drizzle-orm";
 import { TABLES } from "./contents";
 import type { Db } from "./database";
@@ -10,6 +11,11 @@ export const listClassesAndSubjects = async (db: Db) => ({
   classes: await db.select().from(classes).orderBy(classes.order, classes.id),
   subjects: await db.select().from(subjects).orderBy(subjects.order, subjects.id),
 });
+
+export async function listLabelled(db: Db) {
+  const lists = await listClassesAndSubjects(db);
+  return { classes: withLabels(lists.classes), subjects: withLabels(lists.subjects) };
+}
 
 async function newEntry(db: Db, kind: ListedKind) {
   const [row] = await db.select({ last: max(TABLES[kind].order) }).from(TABLES[kind]);

@@ -1,7 +1,8 @@
 import { Mutex } from "async-mutex";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
-import type { SQLiteDatabase } from "expo-sqlite";
+import type { SQLiteDatabase, SQLiteStatement } from "expo-sqlite";
 import { migrate } from "./migrate";
+import { inTransaction } from "./transaction";
 
 export type Db = SqliteRemoteDatabase;
 export type Work<T> = (db: Db) => Promise<T>;
@@ -15,14 +16,21 @@ export interface Database {
 export async function openDatabase(sqlite: SQLiteDatabase): Promise<Database> {
   await migrate(sqlite);
 
+  // Values are always bound, so there are only a few dozen queries to prepare.
+  const prepared = new Map<string, SQLiteStatement>();
+
   // Drizzle's own Expo driver is synchronous, so it would block the screen.
   const db = drizzle(async (query, params, method) => {
-    const statement = await sqlite.prepareAsync(query);
+    const statement = prepared.get(query) ?? (await sqlite.prepareAsync(query));
+    prepared.set(query, statement);
     try {
       const result = await statement.executeForRawResultAsync(params);
       return { rows: method === "run" ? [] : await result.getAllAsync() };
-    } finally {
-      await statement.finalizeAsync();
+    } catch (error) {
+      prepared.delete(query);
+      // Finalising reports the same failure again.
+      await statement.finalizeAsync().catch(() => {});
+      throw error;
     }
   });
 
@@ -30,11 +38,6 @@ export async function openDatabase(sqlite: SQLiteDatabase): Promise<Database> {
   const turn = new Mutex();
   return {
     read: (work) => turn.runExclusive(() => work(db)),
-    write: <T>(work: Work<T>) =>
-      turn.runExclusive(async () => {
-        let result!: T;
-        await sqlite.withTransactionAsync(async () => void (result = await work(db)));
-        return result;
-      }),
+    write: (work) => turn.runExclusive(() => inTransaction(sqlite, () => work(db))),
   };
 }

@@ -4,7 +4,7 @@ import type { Db } from "./database";
 import { findRow, putRows } from "./rows";
 import { drafts } from "./schema";
 
-type Draft = typeof drafts.$inferSelect;
+export type Draft = typeof drafts.$inferSelect;
 
 export function listDraftSlots(db: Db) {
   const { id, classId, subjectId, date } = drafts;

@@ -7,7 +7,7 @@ import { dropContent, loadFamily, TABLES, type Version } from "./contents";
 import type { Db } from "./database";
 import { findRow, putRows } from "./rows";
 import { versions } from "./schema";
-import { serverNow } from "./settings";
+import { newVersionTime } from "./clock";
 
 // Every change that the teacher makes to a class, subject or record passes through this file.
 
@@ -21,7 +21,7 @@ async function nextVersion(
     id,
     kind,
     deleted: false,
-    ...versionAfter(last ? [last] : [], await serverNow(db)),
+    ...versionAfter(last ? [last] : [], await newVersionTime(db)),
     baseUpdatedAt: last?.baseUpdatedAt ?? null,
     editedAt: {},
     madeHere: true,

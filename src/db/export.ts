@@ -1,19 +1,31 @@
+import { seatTotalsToCsv } from "@desktally/core/export/by-seat";
 import { recordsToCsv } from "@desktally/core/export/csv";
-import { csvFileName } from "@desktally/core/export/file-name";
-import { listClassesAndSubjects } from "./classes";
+import { csvFileName, type Grouping } from "@desktally/core/export/file-name";
+import { listLabelled } from "./classes";
 import type { Db } from "./database";
-import { requireEntity } from "./edits";
 import { listRecords, type RecordFilter } from "./records";
 
 /** The CSV file for a class and range, or null if no record matches. */
-export async function buildExport(db: Db, filter: Required<RecordFilter>) {
+export async function buildExport(
+  db: Db,
+  filter: Required<RecordFilter>,
+  grouping: Grouping = "day",
+) {
+  const { classId, subjectId, range } = filter;
   const records = await listRecords(db, filter);
-  if (records.length === 0) return null;
-  const { name } = await requireEntity(db, "class", filter.classId);
-  const { subjects } = await listClassesAndSubjects(db);
-  const subjectName = subjects.find(({ id }) => id === filter.subjectId)?.name ?? null;
+  const lists = await listLabelled(db);
+  const className = lists.classes.find(({ id }) => id === classId)?.exportName;
+  if (!className || records.length === 0) return null;
+
+  const subjects = lists.subjects
+    .filter((subject) => subject.classId === classId)
+    .map(({ id, exportName }) => ({ id, name: exportName }));
+  const subjectName = subjects.find(({ id }) => id === subjectId)?.name ?? null;
   return {
-    fileName: csvFileName(name, subjectName, filter.range),
-    text: recordsToCsv(name, subjects, records),
+    fileName: csvFileName(className, subjectName, range, grouping),
+    text:
+      grouping === "day"
+        ? recordsToCsv(className, subjects, records)
+        : seatTotalsToCsv(className, subjects, records, { range, overall: !subjectId }),
   };
 }

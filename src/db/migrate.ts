@@ -1,5 +1,6 @@
 import type { SQLiteDatabase } from "expo-sqlite";
 import generated from "./migrations/migrations";
+import { inTransaction } from "./transaction";
 
 /** Applies, each in a transaction, the migrations that `user_version` has not counted yet. */
 export async function migrate(sqlite: SQLiteDatabase) {
@@ -10,7 +11,7 @@ export async function migrate(sqlite: SQLiteDatabase) {
     throw new Error("They were saved by a newer DeskTally. Update the app.");
   }
   for (let version = applied; version < steps.length; version++) {
-    await sqlite.withTransactionAsync(() =>
+    await inTransaction(sqlite, () =>
       sqlite.execAsync(`${steps[version]}\nPRAGMA user_version = ${version + 1};`),
     );
   }

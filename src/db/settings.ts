@@ -48,5 +48,3 @@ export const putSettings = (db: Db, changes: Partial<Settings>) =>
     settings,
     Object.entries(changes).map(([id, value]) => ({ id, value: JSON.stringify(value) })),
   );
-
-export const serverNow = async (db: Db) => Date.now() + (await getSetting(db, "clockOffset"));

@@ -1,15 +1,9 @@
-import { useOverlays } from "@desktally/ui/overlays/useOverlays";
+import { useOverlays, type Overlays } from "@desktally/ui/overlays/useOverlays";
 import { useState } from "react";
 import { explainError } from "../wording/errors";
 
-/**
- * Runs an action, and tells the teacher if it fails. So that a double tap acts once, an action is
- * skipped while another with the same `key` runs. Resolves to whether it ran to its end.
- */
-export function useAttempt() {
-  const { tell } = useOverlays();
-  const [running] = useState(() => new Set());
-
+function createAttempt(tell: Overlays["tell"]) {
+  const running = new Set();
   return async function attempt(
     action: () => Promise<unknown>,
     failure = "Could not save",
@@ -27,4 +21,13 @@ export function useAttempt() {
       running.delete(key);
     }
   };
+}
+
+/**
+ * Runs an action, and tells the teacher if it fails. So that a double tap acts once, an action is
+ * skipped while another with the same `key` runs. Resolves to whether it ran to its end.
+ */
+export function useAttempt() {
+  const { tell } = useOverlays();
+  return useState(() => createAttempt(tell))[0];
 }

@@ -1,7 +1,11 @@
-import type { Slot } from "@desktally/core/entities";
+import type { ClassRoom, Slot, Subject } from "@desktally/core/entities";
+import { fullLabel, type Labelled } from "@desktally/core/labels";
 import { dotted } from "@desktally/core/phrases";
 import { useStore } from "zustand";
 import { useServices } from "./useServices";
+
+export type ShownClass = Labelled<ClassRoom>;
+export type ShownSubject = Labelled<Subject>;
 
 /** Every class and subject, archived ones included, in the teacher's order. */
 export function useClasses() {
@@ -25,7 +29,9 @@ export function useClass(classId: string | undefined) {
 export function useSlotDetails({ classId, subjectId }: Slot) {
   const { classRoom, subjects } = useClass(classId);
   const subject = subjects.find(({ id }) => id === subjectId);
-  return classRoom && subject ? { classRoom, title: dotted(classRoom.name, subject.name) } : null;
+  return classRoom && subject
+    ? { classRoom, title: dotted(fullLabel(classRoom), fullLabel(subject)) }
+    : null;
 }
 
 export type SlotDetails = NonNullable<ReturnType<typeof useSlotDetails>>;

@@ -1,8 +1,13 @@
+import { withoutIsolates } from "@desktally/core/phrases";
 import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { setStringAsync } from "expo-clipboard";
 
 export function useCopy() {
   const { toast } = useOverlays();
   return async (text: string) =>
-    toast((await setStringAsync(text).catch(() => false)) ? "Copied" : "Could not copy");
+    toast(
+      (await setStringAsync(withoutIsolates(text)).catch(() => false))
+        ? "Copied"
+        : "Could not copy",
+    );
 }

@@ -12,6 +12,7 @@ import { HelperSession } from "../screens/HelperSession";
 import { History } from "../screens/History";
 import { Review } from "../screens/Review";
 import { Settings } from "../screens/Settings";
+import { StillOwed } from "../screens/StillOwed";
 import type { Routes } from "../types/routes";
 import { SessionWatcher } from "./SessionWatcher";
 
@@ -34,6 +35,7 @@ export function Navigator() {
           component={Check}
           getId={({ params }) => `${params.subjectId}/${params.date}`}
         />
+        <Stack.Screen name="StillOwed" component={StillOwed} />
         <Stack.Screen name="History" component={History} />
         <Stack.Screen name="Export" component={Export} />
         <Stack.Screen name="Settings" component={Settings} />

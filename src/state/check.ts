@@ -1,22 +1,42 @@
 import { makeRecord, type CheckRecord, type Slot } from "@desktally/core/entities";
+import type { Roster } from "@desktally/core/roster";
 import { blankSeats, type Seats } from "@desktally/core/seats";
-import { dropDraft, findDraft, putDraft } from "../db/drafts";
+import { dropDraft, findDraft, putDraft, type Draft } from "../db/drafts";
 import { findRecord, listRecords, saveRecord } from "../db/records";
 import type { Storage } from "./storage";
 
-/** One check from opening to saving, with a draft of its marks kept in between. */
-export async function openCheck({ lists, read, write }: Storage, slot: Slot) {
-  const { classId, date } = slot;
-  const { ofTheDay, draft } = await read(async (db) => ({
-    ofTheDay: await listRecords(db, { classId, range: { start: date, end: date } }),
+const dayOfClass = ({ classId, date }: Slot) => ({ classId, range: { start: date, end: date } });
+
+export async function openCheck(storage: Storage, slot: Slot, roster: Roster) {
+  const found = await storage.read(async (db) => ({
+    ofTheDay: await listRecords(db, dayOfClass(slot)),
     draft: await findDraft(db, slot),
   }));
-  const classRoom = lists.getState().classes.find(({ id }) => id === classId);
-  if (!classRoom) throw new Error("This class has been deleted.");
+  const check = createCheck(storage, slot, roster, found);
+  if (found.draft && check.initial === check.untouched) await check.discard();
+  return check;
+}
 
+/** Opens a check at once, if it has no draft and a screen holds its day's records already. */
+export function openHeldCheck(storage: Storage, slot: Slot, roster: Roster) {
+  const held = storage.held();
+  const ofTheDay = held?.records(dayOfClass(slot));
+  const hasNoDraft = held
+    ?.draftSlots()
+    ?.every(({ subjectId, date }) => subjectId !== slot.subjectId || date !== slot.date);
+  return ofTheDay && hasNoDraft ? createCheck(storage, slot, roster, { ofTheDay }) : undefined;
+}
+
+/** One check from opening to saving, with a draft of its marks kept in between. */
+function createCheck(
+  { write }: Storage,
+  slot: Slot,
+  roster: Roster,
+  { ofTheDay, draft }: { ofTheDay: CheckRecord[]; draft?: Draft },
+) {
   const record = ofTheDay.find(({ subjectId }) => subjectId === slot.subjectId);
   const saved = record?.seats ?? null;
-  const untouched = saved ?? blankSeats(classRoom);
+  const untouched = saved ?? blankSeats(roster);
   const resumed = draft?.seats === untouched ? undefined : draft;
   let startedFrom = resumed ? resumed.startedFrom : saved;
   let hasDraft = !!draft;
@@ -33,10 +53,11 @@ export async function openCheck({ lists, read, write }: Storage, slot: Slot) {
       (db) => dropDraft(db, slot),
       () => draftEffects(false),
     );
-  if (draft && !resumed) await discard();
 
   return {
     record,
+    /** The class's other records of that date. */
+    others: ofTheDay.filter((other) => other !== record),
     /** The seats with nothing unsaved. */
     untouched,
     initial: resumed?.seats ?? untouched,
@@ -84,4 +105,4 @@ export interface Obstacle {
   stored: CheckRecord | undefined;
 }
 
-export type OpenCheck = Awaited<ReturnType<typeof openCheck>>;
+export type OpenCheck = ReturnType<typeof createCheck>;

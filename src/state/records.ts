@@ -1,6 +1,9 @@
 import type { CheckRecord, Slot } from "@desktally/core/entities";
+import type { Grouping } from "@desktally/core/export/file-name";
+import type { Roster } from "@desktally/core/roster";
 import { removeEntity } from "../db/edits";
 import { buildExport } from "../db/export";
+import { changeSeat, type SeatChange } from "../db/hand-ins";
 import {
   countRecords,
   lastCheckedDay,
@@ -9,7 +12,7 @@ import {
   type MoveLoss,
   type RecordFilter,
 } from "../db/records";
-import { openCheck } from "./check";
+import { openCheck, openHeldCheck } from "./check";
 import type { Storage } from "./storage";
 
 export type { MoveLoss };
@@ -18,7 +21,8 @@ export type { MoveLoss };
 export function createRecordActions(storage: Storage) {
   const { read, write } = storage;
   return {
-    openCheck: (slot: Slot) => openCheck(storage, slot),
+    openCheck: (slot: Slot, roster: Roster) => openCheck(storage, slot, roster),
+    openHeldCheck: (slot: Slot, roster: Roster) => openHeldCheck(storage, slot, roster),
 
     /** Returns the marks that are in the way, unless the teacher has `agreed` to lose them. */
     move: (record: CheckRecord, to: Slot, agreed?: MoveLoss) =>
@@ -30,9 +34,19 @@ export function createRecordActions(storage: Storage) {
     remove: (record: CheckRecord) =>
       write((db) => removeEntity(db, "record", record.id), { syncs: true, outdates: [record] }),
 
+    /** Changes the seat in all of the records, or in none. */
+    changeSeat: (slots: Slot[], change: SeatChange) =>
+      write(
+        async (db) => {
+          for (const slot of slots) await changeSeat(db, slot, change);
+        },
+        { syncs: true, outdates: [...slots, "drafts"] },
+      ),
+
     list: (filter: RecordFilter) => read((db) => listRecords(db, filter)),
     count: (filter: RecordFilter) => read((db) => countRecords(db, filter)),
     lastCheckedDay: (classId: string) => read((db) => lastCheckedDay(db, classId)),
-    buildExport: (filter: Required<RecordFilter>) => read((db) => buildExport(db, filter)),
+    buildExport: (filter: Required<RecordFilter>, grouping: Grouping) =>
+      read((db) => buildExport(db, filter, grouping)),
   };
 }

@@ -43,6 +43,7 @@ export async function openServices(device: Device, queries: QueryClient) {
   return {
     device,
     read: storage.read,
+    held: storage.held,
     classes: createClassActions(storage),
     records: createRecordActions(storage),
     today,

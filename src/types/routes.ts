@@ -12,6 +12,7 @@ export type Routes = {
   /** Edits `classId`, or makes a new class, as a copy of `copyOf` if that is given. */
   ClassEditor: { classId?: string; copyOf?: string };
   ClassDetail: { classId: string };
+  StillOwed: { classId: string };
   Check: Slot;
   HelperSession: Slot;
   Review: undefined;

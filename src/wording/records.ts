@@ -1,5 +1,12 @@
 import { describeDay, type Day } from "@desktally/core/days";
-import { capitalise, describeScore, dotted, listChanges } from "@desktally/core/phrases";
+import {
+  capitalise,
+  countExceptions,
+  describeScore,
+  dotted,
+  listChanges,
+} from "@desktally/core/phrases";
+import type { SeatTotals } from "@desktally/core/seat-totals";
 import type { Seats } from "@desktally/core/seats";
 
 /** "Seat 5: not submitted → late", a line for each change, and the scores if they differ. */
@@ -23,3 +30,11 @@ export const overwriteQuestion = (saved: Seats, mine: Seats) => ({
 
 export const describeSave = (title: string, seats: Seats, date: Day, today: Day) =>
   `Saved ${dotted(title, date !== today && describeDay(date, today))}: ${describeScore(seats)}`;
+
+/** "4 not submitted · 1 late", or "All 13 on time". */
+export function describeSeatTotals(totals: SeatTotals): string {
+  if (totals.checks === 0) return "No checks";
+  return (
+    countExceptions(totals) || (totals.checks === 1 ? "On time" : `All ${totals.checks} on time`)
+  );
+}

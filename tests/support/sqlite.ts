@@ -14,16 +14,6 @@ export async function openTestSqlite(bytes) {
       const [{ columns, values }] = raw.exec(sql);
       return Object.fromEntries(columns.map((name, index) => [name, values[0][index]]));
     },
-    async withTransactionAsync(task) {
-      raw.exec("BEGIN");
-      try {
-        await task();
-        raw.exec("COMMIT");
-      } catch (error) {
-        raw.exec("ROLLBACK");
-        throw error;
-      }
-    },
     async prepareAsync(sql) {
       const statement = raw.prepare(sql);
       return {

@@ -4,7 +4,6 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { endOfMonth } from "date-fns/endOfMonth";
 import { format } from "date-fns/format";
 import { isExists } from "date-fns/isExists";
-import { parseISO } from "date-fns/parseISO";
 
 /** A day on the teacher's own calendar, as YYYY-MM-DD. Days sort and compare as text. */
 export type Day = string;
@@ -18,7 +17,7 @@ export interface DayRange {
 export const dayOf = (moment: Date): Day => format(moment, "yyyy-MM-dd");
 
 /** Local noon, which every day has whatever daylight saving does. */
-export const noonOf = (day: Day): Date => parseISO(`${day}T12:00`);
+export const noonOf = (day: Day): Date => new Date(`${day}T12:00:00`);
 
 export function isDay(text: string): boolean {
   const [, year, month, day] = /^(\d{4})-(\d\d)-(\d\d)$/.exec(text) ?? [];
@@ -37,16 +36,27 @@ export const monthAround = (day: Day): DayRange => ({
 export const countDays = ({ start, end }: DayRange) =>
   differenceInCalendarDays(noonOf(end), noonOf(start)) + 1;
 
+/** Today and the days before it. */
+export const lastDays = (count: number, today: Day): DayRange => ({
+  start: shiftDay(today, 1 - count),
+  end: today,
+});
+
 const PATTERNS = {
   full: "d MMMM yyyy",
   heading: "EEEE d MMMM",
   month: "MMMM yyyy",
-  number: "d",
+  dayAndMonth: "d MMMM",
+  short: "d MMM",
   weekday: "EEE",
 };
 
 export const formatDay = (day: Day, style: keyof typeof PATTERNS = "full") =>
   format(noonOf(day), PATTERNS[style]);
+
+/** "Mon 3" in the month of `near`, and otherwise "Mon 24 Feb". */
+export const nameDayNear = (day: Day, near: Day) =>
+  format(noonOf(day), day.slice(0, 7) === near.slice(0, 7) ? "EEE d" : "EEE d MMM");
 
 /** "Today, 4 March", "Mon, 3 March", or "3 March 2024" in another year. */
 export function describeDay(day: Day, today: Day): string {

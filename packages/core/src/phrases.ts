@@ -1,5 +1,6 @@
+import { groupBy } from "./group-by";
 import type { Roster } from "./roster";
-import { differingSeats, stateAt, type Seats, type SeatState } from "./seats";
+import { differingSeats, seatsIn, stateAt, type Seats, type SeatState, type Status } from "./seats";
 import { tally } from "./tally";
 
 export const STATE_WORDS: Record<SeatState, string> = {
@@ -28,6 +29,8 @@ const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc\ud802\ud80
  */
 export const isolate = (name: string) =>
   RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name;
+
+export const withoutIsolates = (text: string) => text.replace(/\u200e\u2068|\u2069/g, "");
 
 /** "7B · Math" */
 export const titleOf = (...names: string[]) => dotted(...names.map(isolate));
@@ -68,14 +71,24 @@ export function describeScore(seats: Seats): string {
   return `${submitted}/${active} (${rate}%)`;
 }
 
-/** "2 late · 6 not submitted" */
-export function describeRest(seats: Seats): string {
-  const counts = tally(seats);
-  const parts = (["late", "excused", "notSubmitted"] as const).map(
-    (status) => counts[status] > 0 && `${counts[status]} ${STATE_WORDS[status]}`,
+const EXCEPTIONS = ["notSubmitted", "late", "excused"] as const;
+
+/** "6 not submitted · 2 late", or nothing. */
+export const countExceptions = (counts: Record<Status, number>) =>
+  dotted(
+    ...EXCEPTIONS.map((status) => counts[status] > 0 && `${counts[status]} ${STATE_WORDS[status]}`),
   );
-  return dotted(...parts) || "Everyone submitted";
+
+/** "Not submitted 3, 9, 24 · late 15" */
+export function nameExceptions(seats: Seats): string {
+  const parts = EXCEPTIONS.map((status) => {
+    const numbers = seatsIn(seats, status);
+    return numbers.length > 0 && `${STATE_WORDS[status]} ${listSeats(numbers)}`;
+  });
+  return capitalise(dotted(...parts)) || "Everyone submitted";
 }
+
+export const describeRate = (rate: number | null) => (rate === null ? "–" : `${rate}%`);
 
 /** A phrase for each way in which seats differ, such as from "seats 4, 7", "late" and "submitted". */
 export function listChanges(
@@ -83,17 +96,13 @@ export function listChanges(
   after: Seats,
   phrase: (seats: string, from: string, to: string) => string,
 ): string[] {
-  const groups = new Map<string, { from: SeatState; to: SeatState; seats: number[] }>();
-  for (const seat of differingSeats(before, after)) {
-    const from = stateAt(before, seat);
-    const to = stateAt(after, seat);
-    const group = groups.get(from + to) ?? { from, to, seats: [] };
-    group.seats.push(seat);
-    groups.set(from + to, group);
-  }
-  return [...groups.values()].map(({ from, to, seats }) => {
-    const wordsFor = (state: SeatState, side: Seats) =>
-      seats[0]! > side.length ? "no seat" : STATE_WORDS[state];
-    return phrase(nameSeats(seats), wordsFor(from, before), wordsFor(to, after));
-  });
+  const wordsAt = (seats: Seats, seat: number) =>
+    seat > seats.length ? "no seat" : STATE_WORDS[stateAt(seats, seat)];
+  const groups = groupBy(
+    differingSeats(before, after),
+    (seat) => `${before[seat - 1]} ${after[seat - 1]}`,
+  );
+  return [...groups.values()].map((seats) =>
+    phrase(nameSeats(seats), wordsAt(before, seats[0]!), wordsAt(after, seats[0]!)),
+  );
 }

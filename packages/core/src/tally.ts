@@ -6,11 +6,13 @@ export interface Tally extends Record<SeatState, number> {
   rate: number;
 }
 
+/** A whole percentage, halves rounded up. Multiplying first keeps them exact: 23 / 40 * 100 is 57.4999…. */
+export const percent = (part: number, whole: number) => Math.round((part * 100) / whole);
+
 /** The counts behind every screen and the export. */
 export function tally(seats: Seats): Tally {
   const counts = { notSubmitted: 0, submitted: 0, late: 0, excused: 0, vacant: 0 };
   for (const state of seatStates(seats)) counts[state]++;
   const active = seats.length - counts.vacant;
-  // Multiplying first keeps halves exact: 23 / 40 * 100 is 57.49999999999999.
-  return { ...counts, active, rate: Math.round((counts.submitted * 100) / active) };
+  return { ...counts, active, rate: percent(counts.submitted, active) };
 }

@@ -17,6 +17,8 @@ const light = {
   outline: "#7d8699",
   submittedSeat: "#0b7350",
   onSubmittedSeat: "#ffffff",
+  vacantSeat: "#e2e2e2",
+  onVacantSeat: "#566076",
   scrim: "#0f111780",
   shadow: "#3d405b14",
   // A QR code scans best dark on light, in either theme.
@@ -41,6 +43,8 @@ const dark: Palette = {
   danger: "#f47c79",
   divider: "#2a2d36",
   onDivider: "#b0b7c3",
+  vacantSeat: "#181b24",
+  onVacantSeat: "#8b93a3",
   scrim: "#000000b3",
   shadow: "#00000000",
 };

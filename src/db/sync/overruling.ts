@@ -6,7 +6,7 @@ import { isDraftUnder, isInFamily, loadFamily, type OwnItem } from "../contents"
 import type { Db } from "../database";
 import { putRows } from "../rows";
 import { drafts, versions } from "../schema";
-import { serverNow } from "../settings";
+import { newVersionTime } from "../clock";
 import { noteKept, noteLoss } from "./notices";
 import { sendAgain } from "./outbox";
 
@@ -33,7 +33,7 @@ export async function keepAgainst(db: Db, kind: ListedKind, tombstone: Item): Pr
       for (const item of ownWork) await noteLoss(db, item, tombstone);
       return false;
     }
-    const overruling = lineageOf(overrule(tombstone, parent, await serverNow(db)));
+    const overruling = lineageOf(overrule(tombstone, parent, await newVersionTime(db)));
     version = { ...version, ...overruling, madeHere: true };
     await spareDrafts(db, parent);
     await noteKept(db, parent, false);

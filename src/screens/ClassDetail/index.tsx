@@ -14,6 +14,7 @@ import { useClass } from "../../hooks/useClasses";
 import { useToday } from "../../hooks/useServices";
 import type { RouteProps } from "../../types/routes";
 import { ArchivedClass } from "./components/ArchivedClass";
+import { OwedCard } from "./components/OwedCard";
 import { Subjects } from "./components/Subjects";
 
 export function ClassDetail({ navigation, route }: RouteProps<"ClassDetail">) {
@@ -82,6 +83,7 @@ export function ClassDetail({ navigation, route }: RouteProps<"ClassDetail">) {
         </>
       }
     >
+      <OwedCard classRoom={classRoom} />
       <DayStepper value={date} onChange={(day) => setOtherDay(day === today ? null : day)} />
       <Subjects classId={classId} date={date} chosenId={chosen?.id} onChoose={setChosenId} />
     </Screen>

@@ -1,5 +1,6 @@
 import { formatDay } from "@desktally/core/days";
 import { isActive } from "@desktally/core/entities";
+import { groupBy } from "@desktally/core/group-by";
 import { dotted } from "@desktally/core/phrases";
 import { Button } from "@desktally/ui/controls/Button";
 import { Empty } from "@desktally/ui/display/Empty";
@@ -12,7 +13,6 @@ import { useRecoveryKeySheet } from "../../components/RecoveryKeySheet";
 import { ReorderList } from "../../components/ReorderList";
 import { LoadingOrFailed } from "../../components/LoadingOrFailed";
 import { RestoreBanner } from "../../components/RestoreBanner";
-import { useDraftSlots, useRecords } from "../../hooks/queries";
 import { useClasses } from "../../hooks/useClasses";
 import { useServices, useToday } from "../../hooks/useServices";
 import type { RouteProps } from "../../types/routes";
@@ -20,7 +20,8 @@ import { ClassCard } from "./components/ClassCard";
 import { SessionNews } from "./components/SessionNews";
 import { SyncAdvice } from "./components/SyncAdvice";
 import { SyncNotices } from "./components/SyncNotices";
-import { UnfinishedCheck } from "./components/UnfinishedCheck";
+import { UnfinishedChecks } from "./components/UnfinishedChecks";
+import { useRecentRecords } from "./functions/useRecentRecords";
 
 export function Classes({ navigation }: RouteProps<"Classes">) {
   const today = useToday();
@@ -28,19 +29,26 @@ export function Classes({ navigation }: RouteProps<"Classes">) {
   const { sync, pairing } = useServices();
   const askForKey = useRecoveryKeySheet();
   const all = useClasses();
-  const reading = useRecords({ range: { start: today, end: today } });
-  const drafts = useDraftSlots().data;
+  const records = useRecentRecords(today);
 
   const classes = all.classes.filter(isActive);
   const archived = all.classes.length - classes.length;
-  const due = all.subjects.filter(
-    (subject) => isActive(subject) && classes.some(({ id }) => id === subject.classId),
+  const subjectsOf = groupBy(all.subjects.filter(isActive), ({ classId }) => classId);
+  const recordsOf = groupBy(records.data ?? [], ({ classId }) => classId);
+  const checkedIds = new Set(
+    records.data?.filter(({ date }) => date === today).map(({ subjectId }) => subjectId),
   );
-  const saved = new Map(reading.data?.map((record) => [record.subjectId, record.seats]));
-  const checked = due.filter(({ id }) => saved.has(id)).length;
-  const subtitle = dotted(
-    formatDay(today, "heading"),
-    reading.data && due.length > 0 && `${checked} of ${due.length} checked`,
+  const checked = classes
+    .flatMap(({ id }) => subjectsOf.get(id) ?? [])
+    .filter(({ id }) => checkedIds.has(id)).length;
+  const subtitle = dotted(formatDay(today, "heading"), checked > 0 && `${checked} checked`);
+  const newClass = (
+    <Button
+      icon="add"
+      label="New class"
+      look={classes.length > 0 ? "dashed" : "filled"}
+      onPress={() => navigation.navigate("ClassEditor", {})}
+    />
   );
 
   return (
@@ -59,14 +67,7 @@ export function Classes({ navigation }: RouteProps<"Classes">) {
           }
         />
       }
-      footer={
-        <Button
-          icon="add"
-          label="New class"
-          look={classes.length > 0 ? "dashed" : "filled"}
-          onPress={() => navigation.navigate("ClassEditor", {})}
-        />
-      }
+      footer={classes.length === 0 && newClass}
     >
       {sync && (
         <>
@@ -76,9 +77,7 @@ export function Classes({ navigation }: RouteProps<"Classes">) {
         </>
       )}
       {pairing && <SessionNews pairing={pairing} />}
-      {drafts?.map((draft) => (
-        <UnfinishedCheck key={draft.id} draft={draft} />
-      ))}
+      <UnfinishedChecks />
       {classes.length === 0 ? (
         <Empty
           icon="grid-outline"
@@ -94,18 +93,20 @@ export function Classes({ navigation }: RouteProps<"Classes">) {
             />
           )}
         </Empty>
-      ) : reading.data ? (
+      ) : records.data ? (
         classes.map((classRoom) => (
           <ClassCard
             key={classRoom.id}
             classRoom={classRoom}
-            subjects={due.filter(({ classId }) => classId === classRoom.id)}
-            saved={saved}
+            subjects={subjectsOf.get(classRoom.id) ?? []}
+            records={recordsOf.get(classRoom.id) ?? []}
+            today={today}
           />
         ))
       ) : (
-        <LoadingOrFailed query={reading} />
+        <LoadingOrFailed query={records} />
       )}
+      {classes.length > 0 && records.data && newClass}
       <Inline wrap>
         {classes.length > 1 && (
           <Button

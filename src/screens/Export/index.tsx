@@ -10,6 +10,7 @@ import { Text } from "@desktally/ui/display/Text";
 import { ClassChoice } from "../../components/ClassChoice";
 import { MonthStepper, RangeEndStepper } from "../../components/DayStepper";
 import { Deleted } from "../../components/Deleted";
+import { GroupingChoice } from "../../components/GroupingChoice";
 import { RestoreBanner } from "../../components/RestoreBanner";
 import { SubjectChoices } from "../../components/SubjectChoices";
 import { useClass, useClasses } from "../../hooks/useClasses";
@@ -26,9 +27,9 @@ export function Export({ navigation, route }: RouteProps<"Export">) {
   const { values } = form;
   const { classes } = useClasses();
   const { classRoom, subjects } = useClass(values.classId);
-  const bind = (field: "mode" | "start" | "end") => ({
+  const bind = <Field extends "grouping" | "mode" | "start" | "end">(field: Field) => ({
     value: values[field],
-    onChange: form.handleChange(field),
+    onChange: (value: string) => form.setFieldValue(field, value),
   });
   if (!classRoom) return <Deleted what="class" />;
 
@@ -46,7 +47,7 @@ export function Export({ navigation, route }: RouteProps<"Export">) {
           {form.isValid && total !== undefined && (
             <Text aria-live="polite" tone="muted" centred>
               {total > 0
-                ? `The file will hold ${counted(total, "record")}`
+                ? `The file will hold ${values.grouping === "seat" ? "each seat’s totals from " : ""}${counted(total, "record")}`
                 : "No records in this period"}
             </Text>
           )}
@@ -60,6 +61,7 @@ export function Export({ navigation, route }: RouteProps<"Export">) {
       }
     >
       <RestoreBanner />
+      <GroupingChoice label="File" {...bind("grouping")} />
       <Segmented label="Period" options={MODES} {...bind("mode")} />
       {values.mode === "month" ? (
         <MonthStepper

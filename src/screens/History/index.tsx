@@ -1,39 +1,39 @@
 import { monthAround } from "@desktally/core/days";
+import type { Grouping } from "@desktally/core/export/file-name";
+import { fullLabel } from "@desktally/core/labels";
 import { Chip } from "@desktally/ui/controls/Chip";
 import { Empty } from "@desktally/ui/display/Empty";
 import { Header } from "@desktally/ui/layout/Header";
-import { bodyLayout, Screen } from "@desktally/ui/layout/Screen";
+import { ListTop, Screen } from "@desktally/ui/layout/Screen";
 import { useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
 import { MonthStepper } from "../../components/DayStepper";
 import { Deleted } from "../../components/Deleted";
-import { SubjectChoices } from "../../components/SubjectChoices";
+import { GroupingChoice } from "../../components/GroupingChoice";
 import { LoadingOrFailed } from "../../components/LoadingOrFailed";
 import { RestoreBanner } from "../../components/RestoreBanner";
-import { useRecords, useRecordSyncStates } from "../../hooks/queries";
+import { SubjectChoices } from "../../components/SubjectChoices";
+import { useRecords, type RecordFilter } from "../../hooks/queries";
 import { useClass } from "../../hooks/useClasses";
 import type { RouteProps } from "../../types/routes";
-import { RecordCard } from "./components/RecordCard";
+import { DayList } from "./components/DayList";
+import { SeatList } from "./components/SeatList";
 
 export function History({ navigation, route: { params } }: RouteProps<"History">) {
   const { classId } = params;
   const { classRoom, subjects } = useClass(classId);
+  const [grouping, setGrouping] = useState<Grouping>("day");
   const [month, setMonth] = useState(params.month);
   const [chosenId, setChosenId] = useState<string | null>(null);
-  const names = new Map(subjects.map(({ id, name }) => [id, name]));
-  const subjectId = subjects.find(({ id }) => id === chosenId)?.id ?? null;
-  const filter = { classId, subjectId, range: monthAround(month) };
-  const reading = useRecords(filter);
-  const syncStates = useRecordSyncStates(filter).data;
   if (!classRoom) return <Deleted what="class" />;
 
+  const subjectId = subjects.find(({ id }) => id === chosenId)?.id ?? null;
   return (
     <Screen
       list
       header={
         <Header
           title="History"
-          subtitle={classRoom.name}
+          subtitle={fullLabel(classRoom)}
           onBack={navigation.goBack}
           right={
             <Chip
@@ -45,8 +45,9 @@ export function History({ navigation, route: { params } }: RouteProps<"History">
         />
       }
     >
-      <View style={styles.filters}>
+      <ListTop>
         <RestoreBanner />
+        <GroupingChoice label="View" value={grouping} onChange={setGrouping} />
         <MonthStepper value={month} onChange={setMonth} />
         {subjects.length > 1 && (
           <SubjectChoices
@@ -57,33 +58,23 @@ export function History({ navigation, route: { params } }: RouteProps<"History">
             onChange={setChosenId}
           />
         )}
-      </View>
-      <FlatList
-        data={reading.data}
-        initialNumToRender={8}
-        windowSize={5}
-        contentContainerStyle={bodyLayout}
-        renderItem={({ item }) => (
-          <RecordCard
-            record={item}
-            syncState={syncStates?.[item.id] ?? "synced"}
-            subjectName={names.get(item.subjectId) ?? ""}
-          />
-        )}
-        ListEmptyComponent={
-          reading.data ? (
-            <Empty
-              icon="calendar-clear-outline"
-              title="No records this month"
-              line="Save a check, or look in another month."
-            />
-          ) : (
-            <LoadingOrFailed query={reading} />
-          )
-        }
-      />
+      </ListTop>
+      <Records grouping={grouping} filter={{ classId, subjectId, range: monthAround(month) }} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ filters: { ...bodyLayout, flexGrow: 0 } });
+function Records({ grouping, filter }: { grouping: Grouping; filter: Required<RecordFilter> }) {
+  const records = useRecords(filter);
+  if (!records.data) return <LoadingOrFailed padded query={records} />;
+  if (records.data.length === 0)
+    return (
+      <Empty
+        icon="calendar-clear-outline"
+        title="No records this month"
+        line="Save a check, or look in another month."
+      />
+    );
+  const List = grouping === "day" ? DayList : SeatList;
+  return <List records={records.data} filter={filter} />;
+}

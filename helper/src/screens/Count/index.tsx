@@ -1,7 +1,8 @@
 import { formatDay } from "@desktally/core/days";
 import type { Grant } from "@desktally/core/pairing/messages";
-import { describeRest, describeScore, dotted } from "@desktally/core/phrases";
+import { countExceptions, describeScore, dotted } from "@desktally/core/phrases";
 import { blankSeats } from "@desktally/core/seats";
+import { tally } from "@desktally/core/tally";
 import { Button } from "@desktally/ui/controls/Button";
 import { Header } from "@desktally/ui/layout/Header";
 import { MarkingActions } from "@desktally/ui/seats/MarkingActions";
@@ -24,7 +25,7 @@ export function Count({ grant }: { grant: Grant }) {
 
   async function submit() {
     const seats = marking.current();
-    const message = `${dotted(describeScore(seats), describeRest(seats))}. You can submit only once.`;
+    const message = `${dotted(describeScore(seats), countExceptions(tally(seats)))}. You can submit only once.`;
     if (
       await ask({
         title: "Submit this count?",

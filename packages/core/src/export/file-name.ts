@@ -2,7 +2,10 @@ import sanitize from "sanitize-filename";
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 import { monthAround, type DayRange } from "../days";
 
-/** Two names of this many code units, at three bytes each, leave room for the range in 255 bytes. */
+/** Whether a row stands for a record or for a seat. */
+export type Grouping = "day" | "seat";
+
+/** Two names of this many code units, at three bytes each, leave room for the rest in 255 bytes. */
 const PART_UNITS = 36;
 /** Legal in a file name, but not in the file URL that the share sheet takes. */
 const BREAKS_A_URL = /[\s#%[\]{}^`]+/g;
@@ -22,10 +25,11 @@ export function csvFileName(
   className: string,
   subjectName: string | null,
   range: DayRange,
+  grouping: Grouping = "day",
 ): string {
   const month = monthAround(range.start);
   const wholeMonth = month.start === range.start && month.end === range.end;
   const period = wholeMonth ? range.start.slice(0, 7) : `${range.start}_to_${range.end}`;
   const subject = subjectName === null ? "all-subjects" : namePart(subjectName, "subject");
-  return `${namePart(className, "class")}_${subject}_${period}.csv`;
+  return `${namePart(className, "class")}_${subject}_${period}${grouping === "seat" ? "_by-seat" : ""}.csv`;
 }

@@ -32,7 +32,7 @@ export function Segmented<T>(props: Props<T>) {
     <View role="radiogroup" aria-label={props.label} style={styles.bar}>
       {radiosOf(props).map(({ key, label, chosen, radio }) => (
         <Touch key={key} {...radio} style={[styles.segment, chosen && styles.chosen]}>
-          <Text kind={chosen ? "label" : "body"} tone={chosen ? "text" : "onDivider"}>
+          <Text kind="label" centred tone={chosen ? "text" : "onDivider"}>
             {label}
           </Text>
         </Touch>
@@ -46,7 +46,7 @@ export function ChipChoices<T>({ oneLine, ...props }: Props<T> & { oneLine?: boo
   const chips = (
     <Inline role="radiogroup" aria-label={props.label} wrap={!oneLine}>
       {radiosOf(props).map(({ key, label, chosen, radio }) => (
-        <Chip key={key} {...radio} label={label} look={chosen ? "dashed" : "plain"} />
+        <Chip key={key} {...radio} label={label} look={chosen ? "chosen" : "plain"} />
       ))}
     </Inline>
   );
@@ -67,8 +67,7 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.divider,
   },
   segment: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     minWidth: size.target,
     minHeight: size.target,
     paddingHorizontal: space.xs,

@@ -1,27 +1,27 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { memo } from "react";
-import { StyleSheet, Text } from "react-native";
+import { StyleSheet, Text, type TextStyle } from "react-native";
 import { useInks } from "../theme";
 import type { Tone } from "../tokens";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface Props {
-  /** Without one, the icon keeps its line and shows nothing. */
-  name: IconName | undefined;
+  name: IconName;
+  style?: TextStyle;
   size?: number;
   tone?: Tone;
 }
 
 /** A character of the icon font, which Shell has loaded. The control around it carries the name. */
-export const Icon = memo(function Icon({ name, size = 20, tone = "muted" }: Props) {
+export const Icon = memo(function Icon({ name, size = 20, tone = "muted", style }: Props) {
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[styles.glyph, useInks()[tone], { fontSize: size }]}
+      style={[styles.glyph, useInks()[tone], { fontSize: size }, style]}
     >
-      {name ? String.fromCodePoint(Number(Ionicons.glyphMap[name])) : " "}
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );
 });

@@ -46,6 +46,11 @@ function Body({ children }: { children: ReactNode }) {
   );
 }
 
+/** Holds the filters that stay above a list. */
+export function ListTop({ children }: { children: ReactNode }) {
+  return <View style={useStyles().listTop}>{children}</View>;
+}
+
 /** The padding and spacing of a screen's body, for a list that takes its place. */
 export const bodyLayout = {
   flexGrow: 1,
@@ -60,5 +65,6 @@ const useStyles = themed((palette) => ({
   column: { flex: 1, width: "100%", maxWidth: size.column, alignSelf: "center" },
   frame: { flex: 1 },
   body: bodyLayout,
+  listTop: { ...bodyLayout, flexGrow: 0 },
   footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
 }));

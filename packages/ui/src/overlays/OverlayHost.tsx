@@ -27,7 +27,9 @@ export function OverlayHost({ children }: { children: ReactNode }) {
 function Stage({ store }: Pick<Layers, "store">) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { layers, toast } = useStore(store);
+  const layers = useStore(store, (state) => state.layers);
+  // The screen that a toast speaks of is drawn first.
+  const toast = useDeferredValue(useStore(store, (state) => state.toast));
   const top = layers.at(-1);
   // Lagging by a render keeps the modal up when one layer closes and the next opens at once.
   const previous = useDeferredValue(top);

@@ -1,4 +1,5 @@
 import type { SeatsPerRow } from "@desktally/core/entities";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { Icon } from "../display/Icon";
@@ -20,7 +21,7 @@ interface Props {
  * The grid with its progress bar and legend, as Check, Review and the helper's Count show it.
  * Each part follows the marks by itself, so that a tap renders only what it changes.
  */
-export function MarkingBoard(props: Props) {
+export function MarkingBoard({ children, ...props }: Props & { children?: ReactNode }) {
   return (
     <Stack style={styles.board}>
       <Inline>
@@ -30,6 +31,7 @@ export function MarkingBoard(props: Props) {
         </Text>
       </Inline>
       <Grid {...props} />
+      {children}
       <Inline gap="md" style={styles.legend}>
         {MARKS.map(({ status, glyph, tone }) => (
           <Inline key={status} gap="xs">

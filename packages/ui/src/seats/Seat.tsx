@@ -1,15 +1,14 @@
 import { STATE_WORDS } from "@desktally/core/phrases";
 import { memo } from "react";
-import { View, type NativeSyntheticEvent } from "react-native";
-import { useStore, type StoreApi } from "zustand";
+import { Text, View, type NativeSyntheticEvent } from "react-native";
 import { pressedLook } from "../controls/Touch";
 import { Icon } from "../display/Icon";
-import { Text } from "../display/Text";
-import { themed } from "../theme";
-import { radius, size, wash, type Tone } from "../tokens";
+import { themed, useInks } from "../theme";
+import { radius, size, typeScale, wash, type Tone } from "../tokens";
 import { MARKS, type SeatLook } from "./looks";
 
 const GLYPHS = Object.fromEntries(MARKS.map(({ status, glyph }) => [status, glyph]));
+const GLYPH_HEIGHT = 15;
 const HOLD_ACTIONS = [{ name: "previous", label: "Previous status" }];
 const INKS: Record<SeatLook, Tone> = {
   active: "primary",
@@ -17,13 +16,11 @@ const INKS: Record<SeatLook, Tone> = {
   submitted: "onSubmittedSeat",
   late: "warning",
   excused: "violet",
-  vacant: "onDivider",
+  vacant: "onVacantSeat",
 };
 
-export type PressedSeats = StoreApi<{ seats: number[] }>;
-
 interface Props {
-  pressed: PressedSeats;
+  pressed: boolean;
   seat: number;
   look: SeatLook;
   disabled: boolean;
@@ -45,7 +42,8 @@ export const Seat = memo(function Seat({
   onHold,
 }: Props) {
   const styles = useStyles();
-  const isPressed = useStore(pressed, ({ seats }) => seats.includes(seat));
+  const ink = useInks()[INKS[look]];
+  const glyph = GLYPHS[look];
   const press = disabled ? undefined : () => onPress?.(seat);
   const hold = onHold && !disabled ? () => onHold(seat) : undefined;
 
@@ -66,17 +64,20 @@ export const Seat = memo(function Seat({
       onAccessibilityTap={press}
       accessibilityActions={hold && HOLD_ACTIONS}
       onAccessibilityAction={hold}
-      style={[styles.seat, styles[look], isPressed && pressedLook]}
+      style={[styles.seat, styles[look], pressed && pressedLook]}
     >
       <Text
-        kind="section"
-        tone={INKS[look]}
         maxFontSizeMultiplier={1.25}
-        style={[styles.number, look === "vacant" && styles.struck]}
+        style={[
+          styles.number,
+          ink,
+          withGlyph && !glyph && styles.aboveNoGlyph,
+          look === "vacant" && styles.struck,
+        ]}
       >
         {seat}
       </Text>
-      {withGlyph && <Icon name={GLYPHS[look]} size={14} tone={INKS[look]} />}
+      {glyph && <Icon name={glyph} size={14} tone={INKS[look]} style={styles.glyph} />}
       {flagged && (
         <View style={styles.flag}>
           <Icon name="swap-horizontal" size={12} tone="background" />
@@ -95,13 +96,21 @@ const useStyles = themed((palette) => ({
     borderWidth: size.seatStroke,
   },
   active: { backgroundColor: wash(palette.primary), borderColor: palette.primary },
-  notSubmitted: { backgroundColor: palette.surface, borderColor: palette.outline },
+  notSubmitted: { backgroundColor: palette.surface, borderColor: palette.text },
   submitted: { backgroundColor: palette.submittedSeat, borderColor: palette.submittedSeat },
   late: { backgroundColor: wash(palette.warning), borderColor: palette.warning },
   excused: { backgroundColor: wash(palette.violet), borderColor: palette.violet },
-  vacant: { backgroundColor: palette.divider, borderColor: palette.divider },
-  number: { fontWeight: "700", lineHeight: 21, fontVariant: ["tabular-nums"], userSelect: "none" },
+  vacant: { backgroundColor: palette.vacantSeat, borderColor: palette.vacantSeat },
+  number: {
+    ...typeScale.section,
+    fontWeight: "700",
+    lineHeight: 21,
+    fontVariant: ["tabular-nums"],
+    userSelect: "none",
+  },
   struck: { fontWeight: "400", textDecorationLine: "line-through" },
+  glyph: { height: GLYPH_HEIGHT, lineHeight: GLYPH_HEIGHT },
+  aboveNoGlyph: { marginBottom: GLYPH_HEIGHT },
   flag: {
     position: "absolute",
     bottom: -4,

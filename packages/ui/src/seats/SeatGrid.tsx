@@ -3,11 +3,10 @@ import { seatNumbers } from "@desktally/core/roster";
 import { isOccupied, seatStates, type Seats } from "@desktally/core/seats";
 import { memo, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { createStore } from "zustand";
 import { boxOf, useViewport } from "../layout/useViewport";
 import { size } from "../tokens";
 import { gridHeight, isInside, planGrid, seatAt, type GridRow } from "./geometry";
-import { Seat, type PressedSeats } from "./Seat";
+import { Seat } from "./Seat";
 import { useFingers } from "./useFingers";
 
 const TALLEST = 68;
@@ -28,7 +27,7 @@ interface Props {
 export function SeatGrid({ seats, perRow, ...shared }: Props) {
   const { editsRoster, onPress, onHold } = shared;
   const [height, setHeight] = useState<number>();
-  const [pressed] = useState(() => createStore(() => ({ seats: [] as number[] })));
+  const [pressed, setPressed] = useState<number[]>([]);
   const grid = useRef<View>(null);
   const viewport = useViewport()!;
   const plan = planGrid(seats, perRow, useWindowDimensions().width);
@@ -37,7 +36,7 @@ export function SeatGrid({ seats, perRow, ...shared }: Props) {
   const touchHandlers = useFingers({
     onHold,
     onPress: (seat) => onPress?.(seat),
-    onPressedChange: (seats) => pressed.setState({ seats }),
+    onPressedChange: setPressed,
     async findSeat(x, y) {
       const [whole, shown] = await Promise.all([
         boxOf(grid.current),
@@ -65,7 +64,7 @@ export function SeatGrid({ seats, perRow, ...shared }: Props) {
             {...row}
             columns={plan.columns}
             gap={plan.gap}
-            pressed={pressed}
+            pressed={pressed.some((seat) => row.seats[seat - row.before - 1]) ? pressed : undefined}
           />
         ))}
       </View>
@@ -76,7 +75,8 @@ export function SeatGrid({ seats, perRow, ...shared }: Props) {
 interface RowProps extends Omit<Props, "perRow">, GridRow {
   columns: number;
   gap: number;
-  pressed: PressedSeats;
+  /** Undefined unless one is in this row, so that the other rows do not render. */
+  pressed: number[] | undefined;
 }
 
 const SeatRow = memo(function SeatRow({
@@ -86,6 +86,7 @@ const SeatRow = memo(function SeatRow({
   gap,
   editsRoster,
   flagged,
+  pressed,
   ...shared
 }: RowProps) {
   const states = seatStates(seats);
@@ -101,7 +102,8 @@ const SeatRow = memo(function SeatRow({
             seat={seat}
             look={editsRoster && state !== "vacant" ? "active" : state}
             disabled={!shared.onPress || (!editsRoster && state === "vacant")}
-            withGlyph={!editsRoster}
+            withGlyph={!editsRoster && state !== "vacant"}
+            pressed={!!pressed?.includes(seat)}
             flagged={!!flagged?.includes(seat)}
             {...shared}
           />

@@ -1,9 +1,10 @@
-import type { Tally } from "@desktally/core/tally";
+import type { Status } from "@desktally/core/seats";
 import { View } from "react-native";
 import { MARKS } from "./looks";
 import { themed } from "../theme";
 
-export function TallyBar({ counts }: { counts: Tally }) {
+export function TallyBar({ counts }: { counts: Record<Status, number> }) {
+  const total = counts.submitted + counts.late + counts.excused + counts.notSubmitted;
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.track}>
@@ -12,7 +13,7 @@ export function TallyBar({ counts }: { counts: Tally }) {
           counts[status] > 0 && (
             <View
               key={status}
-              style={[styles[tone], { width: `${(counts[status] * 100) / counts.active}%` }]}
+              style={[styles[tone], { width: `${(counts[status] * 100) / total}%` }]}
             />
           ),
       )}

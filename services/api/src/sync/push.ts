@@ -98,7 +98,8 @@ export async function applyPush(account: LockedAccount, values: unknown[], now: 
   const deletedIds = items.filter(isParentTombstone).map(({ id }) => id);
   if (deletedIds.length > 0) batch.load(await account.childrenOf(deletedIds));
 
-  for (const item of items) settle(batch, item, now, result);
+  // A merge can make a version, and each needs a time of its own.
+  for (const [index, item] of items.entries()) settle(batch, item, now + index, result);
   await batch.write(now);
   return result;
 }

@@ -1,6 +1,6 @@
 import { formatDay, type Day } from "@desktally/core/days";
 import { dotted } from "@desktally/core/phrases";
-import { seatsIn } from "@desktally/core/seats";
+import { hasMarks, seatsIn } from "@desktally/core/seats";
 import { IconButton } from "@desktally/ui/controls/IconButton";
 import { Touch } from "@desktally/ui/controls/Touch";
 import { Text } from "@desktally/ui/display/Text";
@@ -25,6 +25,14 @@ export function MissingSeats({ marking, title, date }: Props) {
   const { ask } = useOverlays();
   const copy = useCopy();
   const missing = () => listMissing(marking.store.getState());
+  const begun = useStore(marking.store, ({ seats }) => hasMarks(seats));
+  if (!begun) {
+    return (
+      <FixedBar>
+        <BarText>Nothing is marked yet</BarText>
+      </FixedBar>
+    );
+  }
   return (
     <FixedBar>
       <Touch

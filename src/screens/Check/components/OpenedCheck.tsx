@@ -11,6 +11,7 @@ import type { SlotDetails } from "../../../hooks/useClasses";
 import { useToday } from "../../../hooks/useServices";
 import type { OpenCheck } from "../../../state/check";
 import { useCheck } from "../functions/useCheck";
+import { ExcuseChip } from "./ExcuseChip";
 import { MissingSeats } from "./MissingSeats";
 import { OlderRoster } from "./OlderRoster";
 import { UnsavedMarks } from "./UnsavedMarks";
@@ -51,7 +52,9 @@ export function OpenedCheck({ check, details: { classRoom, title }, date }: Prop
         <UnsavedMarks marking={marking} saved={check.untouched} />
       )}
       <OlderRoster marking={marking} roster={classRoom} />
-      <MarkingBoard marking={marking} perRow={classRoom.seatsPerRow} />
+      <MarkingBoard marking={marking} perRow={classRoom.seatsPerRow}>
+        <ExcuseChip marking={marking} initial={check.initial} others={check.others} />
+      </MarkingBoard>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
-import type { Day } from "@desktally/core/days";
+import { monthAround, type Day } from "@desktally/core/days";
 import { isActive } from "@desktally/core/entities";
-import { describeRest, describeScore, dotted } from "@desktally/core/phrases";
+import { nameExceptions, describeScore, dotted } from "@desktally/core/phrases";
 import { Banner } from "@desktally/ui/display/Banner";
 import { Button } from "@desktally/ui/controls/Button";
 import { Group } from "@desktally/ui/display/Card";
@@ -22,23 +22,26 @@ interface Props {
 export function Subjects({ classId, date, chosenId, onChoose }: Props) {
   const { subjects } = useClass(classId);
   const openSubjectSheet = useSubjectSheet(classId);
-  const reading = useRecords({ classId, range: { start: date, end: date } });
+  // With the whole month at hand, the next day and History need no read.
+  const records = useRecords({ classId, range: monthAround(date) });
   const active = subjects.filter(isActive);
   const archived = subjects.filter((subject) => subject.archived);
 
   function progress(subjectId: string) {
-    if (!reading.data) return "…";
-    const seats = reading.data.find((record) => record.subjectId === subjectId)?.seats;
-    return seats ? dotted(describeScore(seats), describeRest(seats)) : "Not checked yet";
+    if (!records.data) return "…";
+    const seats = records.data.find(
+      (record) => record.subjectId === subjectId && record.date === date,
+    )?.seats;
+    return seats ? dotted(describeScore(seats), nameExceptions(seats)) : "Not checked yet";
   }
 
   return (
     <>
-      {reading.failed && (
+      {records.failed && (
         <Banner
           tone="danger"
           text="Could not read this day’s records."
-          actions={[{ label: "Try again", onPress: reading.retry }]}
+          actions={[{ label: "Try again", onPress: records.retry }]}
         />
       )}
       {active.length === 0 ? (
@@ -56,7 +59,7 @@ export function Subjects({ classId, date, chosenId, onChoose }: Props) {
             {active.map((subject) => (
               <Row
                 key={subject.id}
-                title={subject.name}
+                title={subject.label}
                 detail={progress(subject.id)}
                 chosen={subject.id === chosenId}
                 onPress={() => onChoose(subject.id)}
@@ -76,7 +79,7 @@ export function Subjects({ classId, date, chosenId, onChoose }: Props) {
             {archived.map((subject) => (
               <Row
                 key={subject.id}
-                title={subject.name}
+                title={subject.label}
                 detail="Kept in History and Export"
                 after={<SubjectMenu subject={subject} canReorder={false} />}
               />

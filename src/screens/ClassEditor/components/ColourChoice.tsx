@@ -48,7 +48,6 @@ const styles = StyleSheet.create({
     padding: 3,
     borderRadius: radius.pill,
     borderWidth: size.stroke,
-    borderStyle: "dashed",
     borderColor: "transparent",
   },
   dot: { flex: 1, borderRadius: radius.pill, alignItems: "center", justifyContent: "center" },

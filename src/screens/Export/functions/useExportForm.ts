@@ -1,5 +1,6 @@
 import { monthAround, type DayRange } from "@desktally/core/days";
 import { causeOf } from "@desktally/core/errors";
+import type { Grouping } from "@desktally/core/export/file-name";
 import { exportForm } from "@desktally/core/forms";
 import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useFormik } from "formik";
@@ -8,7 +9,7 @@ import { useAttempt } from "../../../hooks/useAttempt";
 import { useServices } from "../../../hooks/useServices";
 import type { Routes } from "../../../types/routes";
 
-type Values = Routes["Export"] & DayRange & { mode: "month" | "range" };
+type Values = Routes["Export"] & DayRange & { mode: "month" | "range"; grouping: Grouping };
 
 const filterOf = ({ classId, subjectId, mode, month, start, end }: Values) => ({
   classId,
@@ -30,7 +31,7 @@ export function useExportForm(viewed: Routes["Export"]) {
 
   async function exportCsv(values: Values) {
     if (restoring && !(await ask(UNFINISHED_RESTORE))) return;
-    const file = await records.buildExport(filterOf(values));
+    const file = await records.buildExport(filterOf(values), values.grouping);
     if (!file)
       return void tell(
         "Nothing to export",
@@ -45,7 +46,7 @@ export function useExportForm(viewed: Routes["Export"]) {
   }
 
   const form = useFormik<Values>({
-    initialValues: { mode: "month", ...viewed, ...monthAround(viewed.month) },
+    initialValues: { mode: "month", grouping: "day", ...viewed, ...monthAround(viewed.month) },
     validationSchema: exportForm,
     onSubmit: (values) => attempt(() => exportCsv(values), "Could not export"),
   });

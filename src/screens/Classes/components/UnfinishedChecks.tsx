@@ -4,11 +4,17 @@ import { dotted } from "@desktally/core/phrases";
 import { Card } from "@desktally/ui/display/Card";
 import { Row } from "@desktally/ui/controls/Row";
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useDraftSlots } from "../../../hooks/queries";
 import { useSlotDetails } from "../../../hooks/useClasses";
 import { useToday } from "../../../hooks/useServices";
 import type { Navigation } from "../../../types/routes";
 
-export function UnfinishedCheck({ draft }: { draft: Slot }) {
+export const UnfinishedChecks = memo(function UnfinishedChecks() {
+  return useDraftSlots().data?.map((draft) => <UnfinishedCheck key={draft.id} draft={draft} />);
+});
+
+function UnfinishedCheck({ draft }: { draft: Slot }) {
   const navigation = useNavigation<Navigation>();
   const today = useToday();
   const details = useSlotDetails(draft);

@@ -1,0 +1,77 @@
+import { lastDays, type Day } from "@desktally/core/days";
+import type { CheckRecord } from "@desktally/core/entities";
+import { HANDED_IN, listBySeat, type Outstanding, type SeatItems } from "@desktally/core/owed";
+import { stateAt, withStatus } from "@desktally/core/seats";
+import { useCallback, useMemo, useState } from "react";
+import { useRecords } from "../../../hooks/queries";
+import { useAttempt } from "../../../hooks/useAttempt";
+import { useClasses, type ShownClass } from "../../../hooks/useClasses";
+import { useServices } from "../../../hooks/useServices";
+
+/** One seat's items of one status. */
+export interface OwedRow extends SeatItems {
+  status: Outstanding;
+  /** The records among them that have been handed in. */
+  tickedIds: string[];
+}
+
+interface Tick {
+  recordId: string;
+  seat: number;
+  status: Outstanding;
+}
+
+/** A record as it was before this screen's ticks, so that ticked items keep their place. */
+function beforeTicks(record: CheckRecord, ticks: Tick[]) {
+  let { seats } = record;
+  for (const { recordId, seat, status } of ticks) {
+    if (recordId === record.id && stateAt(seats, seat) === HANDED_IN[status])
+      seats = withStatus(seats, seat, status);
+  }
+  return seats === record.seats ? record : { ...record, seats };
+}
+
+export function useOwed(classRoom: ShownClass, today: Day, days: number) {
+  const { changeSeat } = useServices().records;
+  const { subjects } = useClasses();
+  const attempt = useAttempt();
+  const query = useRecords({ classId: classRoom.id, range: lastDays(days, today) });
+  const records = query.data;
+  const [ticks, setTicks] = useState<Tick[]>([]);
+
+  const lists = useMemo(() => {
+    if (!records) return undefined;
+    const stored = new Map(records.map(({ id, seats }) => [id, seats]));
+    const listed = records.map((record) => beforeTicks(record, ticks));
+    const rowsOf = (status: Outstanding) =>
+      listBySeat(classRoom, subjects, listed, status).map((items): OwedRow => {
+        const ticked = items.records.filter(
+          ({ id }) => stateAt(stored.get(id)!, items.seat) !== status,
+        );
+        return { ...items, status, tickedIds: ticked.map(({ id }) => id) };
+      });
+    return {
+      owed: listBySeat(classRoom, subjects, records),
+      rows: [...rowsOf("notSubmitted"), ...rowsOf("excused")],
+    };
+  }, [classRoom, subjects, records, ticks, today, days]);
+
+  /** An item looks ticked only once that is stored. */
+  const setHandedIn = useCallback(
+    (seat: number, status: Outstanding, items: CheckRecord[], handedIn: boolean) => {
+      setTicks((earlier) => [
+        ...earlier,
+        ...items.map(({ id }) => ({ recordId: id, seat, status })),
+      ]);
+      const done = HANDED_IN[status];
+      const change = handedIn ? { seat, from: status, to: done } : { seat, from: done, to: status };
+      // A repeat finds the seat changed already, so no tap needs skipping.
+      void attempt(() => changeSeat(items, change), "Could not save", Symbol());
+    },
+    [attempt, changeSeat],
+  );
+
+  return { query, lists, setHandedIn };
+}
+
+export type SetHandedIn = ReturnType<typeof useOwed>["setHandedIn"];
