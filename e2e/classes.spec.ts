@@ -20,7 +20,7 @@ test("six classes get the same three subjects, each typed once", async ({ teache
     await teacher.field("Class name").fill(name);
     await teacher.tap("Add Math", "Add English", "Add Science", "Save");
   }
-  await teacher.sees("0 of 18 checked");
+  await expect(teacher.page.getByRole("button", { name: /^Check / })).toHaveCount(18);
 });
 
 test("the editor steps the count, and keeps the layout and colour for every grid", async ({
@@ -28,9 +28,9 @@ test("the editor steps the count, and keeps the layout and colour for every grid
 }) => {
   await teacher.addClass();
   await teacher.openClass("7B", "Edit class");
-  await teacher.sees("2/30", "30 seats · 28 active");
+  await teacher.sees("2/30", "28 students · 30 seats");
   await teacher.tap("One more", "One more", "One fewer");
-  await teacher.sees("31 seats · 29 active");
+  await teacher.sees("29 students · 31 seats");
   await teacher.radio("7").click();
   await teacher.radio("red").click();
   expect(await rowLength(teacher)).toBe(7);
@@ -49,12 +49,12 @@ test("a duplicate has the count, layout and subjects, and no records or vacancie
   await teacher.openClass("7B", "Edit class");
   await teacher.radio("5").click();
   await teacher.tap("Save", "Edit class", "Class actions", /^Duplicate/);
-  await teacher.sees("33 seats · 33 active");
+  await teacher.sees(/^33 students$/);
   await expect(teacher.radio("5")).toBeChecked();
   await teacher.field("Class name").fill("7C");
   await teacher.tap("Save");
   await expect(teacher.button("Check 7C Math")).toBeVisible();
-  await teacher.sees("1 of 4 checked");
+  await teacher.sees("1 checked");
 });
 
 test("classes move up and down, and stay so", async ({ teacher }) => {
@@ -120,7 +120,7 @@ test("leaving the editor with unsaved changes asks first", async ({ teacher }) =
 
 test("the editor takes input as teachers type it", async ({ teacher }) => {
   await teacher.addClass({ name: "  7B ", count: "３０" });
-  await expect(teacher.button("7B 30 students · 2 vacant")).toBeVisible();
+  await expect(teacher.button("7B 28 students · 30 seats")).toBeVisible();
   await teacher.tap("New class");
   await teacher.field("Class name").fill("７Ｂ");
   await teacher.sees("There is already a class called “7B”.");
@@ -136,5 +136,5 @@ test("the editor takes input as teachers type it", async ({ teacher }) => {
   await teacher.sees("Enter a whole number from 1 to 60.");
   await teacher.field("Student count").fill("030");
   await teacher.tap("Save");
-  await expect(teacher.button(`${name} 30 students · 1 vacant`)).toBeVisible();
+  await expect(teacher.button(`${name} 29 students · 30 seats`)).toBeVisible();
 });

@@ -13,15 +13,9 @@ test.beforeEach(async ({ teacher }) => {
 });
 
 test("28 seats with 3 missing are saved in six touches", async ({ teacher, page }) => {
-  await teacher.relaunch();
-  await page.evaluate(() => {
-    window.touches = 0;
-    addEventListener("pointerdown", () => window.touches++, true);
-  });
-  await teacher.saveCheck([4, 17, 23]);
-  await teacher.sees("Saved 7B · Math: 25/28 (89%)", "1 of 1 checked");
+  expect(await teacher.touchesFor(() => teacher.saveCheck([4, 17, 23]))).toBe(6);
+  await teacher.sees("Saved 7B · Math: 25/28 (89%)", "1 checked");
   await expect(teacher.button("Check 7B Math 25/28")).toBeVisible();
-  expect(await page.evaluate(() => window.touches)).toBe(6);
 
   await teacher.openCheck();
   await expect(teacher.seats("not submitted")).toHaveText(["4", "17", "23"]);

@@ -18,7 +18,7 @@ for (const [timezoneId, offset] of [
       await page.clock.fastForward("31:00");
       await teacher.sees("Wed, 1 October");
       await teacher.tap("Mark all submitted", "Save");
-      await teacher.sees("Thursday 2 October · 0 of 1 checked");
+      await teacher.sees(/^Thursday 2 October$/);
       await teacher.openClass("7B", "History");
       await expect(teacher.record("Math, 1 October 2025")).toBeVisible();
     });

@@ -80,6 +80,9 @@ for (const ms of [80, 400]) {
       await overGrid(["Save"], "Cancel");
       await overGrid(["Back"], "Keep editing");
       await overGrid(["Class actions"], "Close");
+      await overGrid(["Class actions", /^Archive/], "Keep editing");
+      await overGrid(["Type the roll"], "Close");
+      await overGrid(["Type the roll"], "Apply");
       await twice("Save", "Change roster");
       await teacher.sees(/^59 students$/);
       await teacher.tap("Edit class");

@@ -63,7 +63,7 @@ test("acceptance 11: Confirm saves the helper's record, syncs it and ends the pe
   await teacher.tapSeats(1);
   await teacher.tap("Confirm", "History");
   await expect(teacher.record("Math")).toHaveAccessibleName(
-    /26\/28 \(93%\) · 1 late · 1 not submitted · counted by a helper$/,
+    /26\/28 \(93%\) · Not submitted 4 · late 1 · counted by a helper$/,
   );
   expect(await syncedRecords()).toMatchObject([{ source: "helper", date: "2025-03-04" }]);
   await expect.poll(() => server.store.newestRoom()).toBeUndefined();

@@ -24,7 +24,7 @@ test("unsaved marks do not bring back a deleted record unasked", async ({ teache
   await teacher.tap("Back", "Back", /^Unfinished check/, "Decide later", "Save");
   await teacher.sees("It has been moved or deleted");
   await teacher.tap("Discard my marks");
-  await teacher.sees("1 of 2 checked");
+  await teacher.sees("1 checked");
 });
 
 test("a move asks before it replaces another record", async ({ teacher }) => {

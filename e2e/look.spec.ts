@@ -1,5 +1,5 @@
 import { deletionOf, openAccount } from "../tests/support/account";
-import { test } from "./support/test";
+import { expect, test } from "./support/test";
 import { inEveryLook } from "./support/tour";
 
 inEveryLook((inspect) => {
@@ -17,8 +17,11 @@ inEveryLook((inspect) => {
     await visit("new-editor", ["New class", "Save"], "Enter a class name.");
     await teacher.field("Class name").fill("7B");
     await visit("new-discard", ["Back"], "Discard unsaved changes?");
-    await visit("new-detail", ["Keep editing", "Save", /^7B 30/], "Add a subject to start");
-    await visit("new-history", ["History"], "No records this month");
+    await visit("new-detail", ["Keep editing", "Save", /^7B \d/], "Add a subject to start");
+    await visit("new-owed", [/^Still owed/], "Nothing is owed");
+    await visit("new-history", ["Back", "History"], "No records this month");
+    await teacher.radio("By seat").click();
+    await visit("new-by-seat", [], "No records this month");
     await teacher.fault("read");
     await visit("new-unread", ["Previous month"], "Could not read your records");
     await teacher.fault("");
@@ -42,7 +45,7 @@ inEveryLook((inspect) => {
     await teacher.saveCheck([4, 17, 23]);
     await teacher.saveCheck([], { name: "8A Math" });
     await teacher.relaunch();
-    await visit("year-home", [], "2 of 18 checked");
+    await visit("year-home", [], "2 checked");
     await teacher.tap(/^Check 7B English/, "Mark all submitted");
     await teacher.tapSeats(9, 20, 20);
     await teacher.holdSeats(4, 17, 23);
@@ -51,10 +54,10 @@ inEveryLook((inspect) => {
     await teacher.relaunch();
     await visit("year-unfinished", [], "Unfinished check");
     await visit("year-check-60", [/^Check 10D Math/, /^Seat 2,/], "1/60");
-    await visit("year-detail", ["Undo", "Back", /^7B 30/], "Not checked yet");
+    await visit("year-detail", ["Undo", "Back", /^7B \d/], "Not checked yet");
     await visit("year-subject-menu", ["Actions for Math"], "Rename");
     await visit("year-reorder", ["Reorder"], "Reorder subjects");
-    await visit("year-editor", ["Close", "Edit class"], "30 seats · 28 active");
+    await visit("year-editor", ["Close", "Edit class"], "28 students · 30 seats");
     await visit("year-delete", ["Class actions", "Delete"], "Delete 7B?");
     await visit("year-history", ["Cancel", "One more", "Save", "History"], "March 2025");
     await visit("year-old-roster", [/^Math, 3 March/], "Use current roster");
@@ -62,6 +65,42 @@ inEveryLook((inspect) => {
     await teacher.tap("Close", "Export");
     await teacher.radio("Custom range").click();
     await visit("year-export", [], "The file will hold");
+  });
+
+  test("chasing homework and typing a roll are accessible and fit", async ({ teacher }) => {
+    const visit = guide(teacher);
+    await teacher.open({ sample: "year", at: "2025-03-21T08:00:00+08:00" });
+    await teacher.saveCheck([3, 24]);
+    await teacher.relaunch();
+    await teacher.tap(/^Still owed in 7B/);
+    await teacher.item("Seat 3,").first().click();
+    await expect(teacher.item("Seat 3,").first()).toBeChecked();
+    await visit("owed", [], /^30 days \(\d/);
+    await visit("owed-seat", ["Seat 9"], "handed in");
+    await visit("owed-by-day", ["Close", "Back", /^7B \d/, "History"], "Thursday 20 March");
+    await teacher.radio("By seat").click();
+    await visit("owed-by-seat", [], "on time");
+    await visit("roll-menu", ["Back", "Edit class", "Class actions"], "Start next year");
+    await teacher.tap(/^Start next year/, "Type the roll");
+    await teacher.field("Seat numbers").fill("1-12, 41-52");
+    await visit("roll-typed", [], "24 students · 52 seats");
+    await teacher.tap("Apply");
+    await teacher.field("Subject name").fill("Art\nMusic, set 2");
+    await visit("roll-editor", [], "2 subjects");
+    await visit("roll-commas", ["Save"], "How many subjects?");
+    await teacher.tap("Add 2 subjects", "Check 7B Math", "Mark all submitted");
+    await teacher.tapSeats(7, 7, 50, 50);
+    await teacher.tap(
+      "Save",
+      "Check 7B English",
+      "Mark all submitted",
+      "Save",
+      /^Check 7B English/,
+    );
+    await teacher.holdSeats(4, 44);
+    await visit("roll-leaving", ["Back"], "Keep for later");
+    await teacher.relaunch();
+    await visit("roll-check", [/^Unfinished check/], "These marks are unsaved");
   });
 
   test.describe(() => {
@@ -86,7 +125,7 @@ inEveryLook((inspect) => {
       await server.stop();
       await visit(
         "session-unreachable",
-        ["Close", "Back", /^7B 30/, "Helper session"],
+        ["Close", "Back", /^7B \d/, "Helper session"],
         "cannot be reached",
       );
       await server.start();
@@ -124,7 +163,7 @@ inEveryLook((inspect) => {
   test("30 classes of 12 subjects with the longest names fit", async ({ teacher }) => {
     const visit = guide(teacher);
     await teacher.open({ sample: "crowded" });
-    await visit("long-home", [], "0 of 360 checked");
+    await visit("long-home", [], "still owed");
     await visit("long-reorder", ["Reorder"], "Reorder classes");
     await visit("long-detail", ["Close", /^1 International/, "Next day"], "Not checked yet");
     await visit("long-check", ["Check"], "0/60");

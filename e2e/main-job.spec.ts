@@ -52,7 +52,7 @@ test("acceptance 4: saving over a record asks first, and one record remains", as
     "Seat 2: submitted → excused",
   );
   await teacher.tap("Cancel", "Save", "Overwrite");
-  await expect(teacher.record("Math")).toContainText("26/28 (93%)1 late · 1 excused");
+  await expect(teacher.record("Math")).toContainText("26/28 (93%)Late 1 · excused 2");
   await expect(teacher.records()).toHaveCount(1);
 });
 
@@ -155,10 +155,12 @@ test("a database that cannot open or be read offers a retry, and is never reset"
   await teacher.tap("Try again");
   await teacher.openClass();
   await teacher.fault("read");
-  await teacher.tap("History");
+  await teacher.tap("History", "Previous month");
   await teacher.sees("Could not read your records");
   await teacher.fault("");
   await teacher.tap("Try again");
+  await teacher.sees("No records this month");
+  await teacher.tap("Next month");
   await expect(teacher.records()).toHaveCount(1);
 });
 

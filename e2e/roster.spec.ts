@@ -8,9 +8,9 @@ test.beforeEach(async ({ teacher }) => {
 test("vacancies above the count are dropped on Save, not while typing", async ({ teacher }) => {
   await teacher.openClass("7B", "Edit class");
   await teacher.field("Student count").fill("3");
-  await teacher.sees("3 seats · 3 active");
+  await teacher.sees(/^3 students$/);
   await teacher.field("Student count").fill("35");
-  await teacher.sees("35 seats · 33 active");
+  await teacher.sees("33 students · 35 seats");
   await teacher.field("Student count").fill("20");
   await teacher.tap("Save", "Edit class");
   await teacher.field("Student count").fill("30");
@@ -24,7 +24,7 @@ test("a lower count names the seats and records, and changes no record", async (
   await teacher.tap("Save");
   await teacher.sees("seats 26, 28–30 in 1 saved record. Saved records are kept as they are");
   await teacher.tap("Change roster");
-  await teacher.sees("25 students · 1 vacant", "28/28 (100%) · Everyone");
+  await teacher.sees("24 students · 25 seats", "28/28 (100%) · Everyone");
 });
 
 test("a higher count adds no seat to a record until Use current roster", async ({ teacher }) => {
@@ -33,7 +33,7 @@ test("a higher count adds no seat to a record until Use current roster", async (
   await teacher.sees("differs from the class’s at seat 31");
   await expect(teacher.seats()).toHaveCount(30);
   await teacher.tap("Use current roster", "Save", "Overwrite");
-  await teacher.sees("28/29 (97%) · 1 not submitted");
+  await teacher.sees("28/29 (97%) · Not submitted 31");
 });
 
 test("Use current roster names the marks that it drops, and can be undone", async ({ teacher }) => {

@@ -49,7 +49,7 @@ test("an archived subject leaves the daily lists, stays in History, and comes ba
   await teacher.sees("Archived subjects");
   await expect(teacher.radio(/^Math/)).toBeHidden();
   await teacher.tap("Back");
-  await teacher.sees("0 of 1 checked");
+  await teacher.sees(/^Tuesday 4 March$/);
   await teacher.openClass("7B", "History");
   await teacher.radio("Math (archived)").click();
   await teacher.tap("Export");

@@ -40,6 +40,21 @@ export class Teacher extends Screens {
     await this.settle();
   }
 
+  /** Counts the touches that `steps` take from launch. */
+  async touchesFor(steps) {
+    await this.settle();
+    await this.relaunch();
+    await this.page.evaluate(() => {
+      window.touches = 0;
+      addEventListener("pointerdown", () => window.touches++, true);
+    });
+    await steps();
+    return this.page.evaluate("touches");
+  }
+
+  clipboard = () => this.page.evaluate(() => navigator.clipboard.readText());
+  item = (name) => this.page.getByRole("checkbox", { name });
+
   fault = (name) => this.page.evaluate((value) => localStorage.setItem("fault", value), name);
 
   classCard = (name) => this.button(new RegExp(`^${name} (\\d+ student|Archived)`));
@@ -53,6 +68,7 @@ export class Teacher extends Screens {
     for (const subject of subjects) {
       await this.field("Subject name").fill(subject);
       await this.tap("Add");
+      if (subject.includes(",")) await this.tap("Add one subject");
     }
     await this.tapSeats(...vacant);
     await this.tap("Save");

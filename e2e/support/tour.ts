@@ -37,11 +37,13 @@ export function inEveryLook(declare) {
 function misfits() {
   const scrollsSideways = (node) =>
     !!node && (getComputedStyle(node).overflowX === "auto" || scrollsSideways(node.parentElement));
-  return [...document.querySelectorAll("button, input, [role=radio], [dir=auto]")]
+  return [...document.querySelectorAll("button, input, [role=radio], [role=checkbox], [dir=auto]")]
     .filter((node) => {
       const { left, right, width, height } = node.getBoundingClientRect();
       const outside = (left < 0 || right > innerWidth) && !scrollsSideways(node);
-      const tiny = node.matches("button, input, [role=radio]") && Math.min(width, height) < 43.9;
+      const isTarget = node.matches("button, input, [role=radio], [role=checkbox]");
+      const isVacantSeat = node.matches("[aria-label$=', vacant']:disabled");
+      const tiny = isTarget && !isVacantSeat && Math.min(width, height) < 43.9;
       return width > 0 && (outside || tiny);
     })
     .map((node) => node.ariaLabel ?? node.textContent);

@@ -1,12 +1,12 @@
-import type { ClassRoom } from "@desktally/core/entities";
 import { Card } from "@desktally/ui/display/Card";
 import { Labelled } from "@desktally/ui/controls/Labelled";
 import { useOverlays } from "@desktally/ui/overlays/useOverlays";
+import type { ShownClass } from "../hooks/useClasses";
 import { ClassRow, describeClass } from "./ClassRow";
 
 interface Props {
-  classes: readonly ClassRoom[];
-  value: ClassRoom;
+  classes: readonly ShownClass[];
+  value: ShownClass;
   onChange: (classId: string) => void;
 }
 
@@ -16,7 +16,7 @@ export function ClassChoice({ classes, value, onChange }: Props) {
     menu(
       "Choose a class",
       classes.map((option) => ({
-        title: option.name,
+        title: option.label,
         detail: describeClass(option),
         chosen: option.id === value.id,
         run: () => option.id !== value.id && onChange(option.id),

@@ -18,10 +18,10 @@ export function ReorderList({ classId }: { classId?: string }) {
     void attempt(() => actions.move(id, step), "Could not save", Symbol());
   }
 
-  return entries.map(({ id, name }, index) => (
+  return entries.map(({ id, label }, index) => (
     <Row
       key={id}
-      title={name}
+      title={label}
       after={(["up", "down"] as const).map((way) => {
         const step = way === "up" ? -1 : 1;
         return (
@@ -29,7 +29,7 @@ export function ReorderList({ classId }: { classId?: string }) {
             key={way}
             icon={`arrow-${way}`}
             tone="primary"
-            label={`Move ${name} ${way}`}
+            label={`Move ${label} ${way}`}
             disabled={!entries[index + step]}
             onPress={() => move(id, step)}
           />

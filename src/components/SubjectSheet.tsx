@@ -1,94 +1,97 @@
-import { isActive, type Subject } from "@desktally/core/entities";
-import { subjectForm } from "@desktally/core/forms";
-import { nameKey, tidyName } from "@desktally/core/names";
+import { isActive } from "@desktally/core/entities";
+import { subjectListForm } from "@desktally/core/forms";
+import { findClash, takenNames, tidyName } from "@desktally/core/names";
+import { listNames } from "@desktally/core/phrases";
 import { Button } from "@desktally/ui/controls/Button";
-import { Inline } from "@desktally/ui/layout/Layout";
 import { Text } from "@desktally/ui/display/Text";
+import { useAnnounce } from "@desktally/ui/display/useAnnounce";
+import { Inline } from "@desktally/ui/layout/Layout";
 import { useDismissGuard, useOverlays } from "@desktally/ui/overlays/useOverlays";
-import { useFormik } from "formik";
-import { useRef } from "react";
+import { useFormik, type FormikHelpers } from "formik";
 import { useAttempt } from "../hooks/useAttempt";
 import { useClass } from "../hooks/useClasses";
 import { useServices } from "../hooks/useServices";
 import { shownError } from "./shownError";
-import { SubjectField, SubjectSuggestions } from "./SubjectEntry";
+import { SubjectListField, SubjectSuggestions, useTypedSubjects } from "./SubjectEntry";
 
-/** Returns the way to open the sheet that renames a subject, or without one adds subjects. */
+/** Returns the way to open the sheet that adds subjects. */
 export function useSubjectSheet(classId: string) {
   const { sheet } = useOverlays();
-  return (renaming?: Subject) =>
-    sheet(renaming ? "Rename subject" : "Add subject", (close) => (
-      <SubjectForm classId={classId} renaming={renaming} onClose={close} />
-    ));
+  return () => sheet("Add subject", (close) => <SubjectForm classId={classId} onClose={close} />);
 }
 
-interface Props {
-  classId: string;
-  renaming?: Subject;
-  onClose: () => void;
-}
+const restoreQuestion = (names: string[]) => ({
+  title: `Restore ${listNames(names)}?`,
+  message:
+    "This class has an archived subject by that name. Restoring brings it back with its records.",
+  answers: ["Restore"],
+});
 
-function SubjectForm({ classId, renaming, onClose }: Props) {
+function SubjectForm({ classId, onClose }: { classId: string; onClose: () => void }) {
   const { classes } = useServices();
+  const { ask } = useOverlays();
   const attempt = useAttempt();
+  const readTyped = useTypedSubjects();
   const { subjects } = useClass(classId);
-  const others = subjects
-    .filter((subject) => isActive(subject) && subject.id !== renaming?.id)
-    .map(({ name }) => name);
-  const closeAfter = useRef(false);
+  const allNames = subjects.map(({ name }) => name);
+  const taken = takenNames(subjects);
+  const inUse = subjects.filter(isActive).map(({ label }) => label);
+  const summary = inUse.length > 0 && `In this class: ${inUse.join(", ")}`;
+  useAnnounce(summary);
 
-  function store(name: string, onStored?: () => void) {
-    async function write() {
-      if (renaming) await classes.renameSubject(renaming.id, name);
-      else await classes.addSubject(classId, name);
-      onStored?.();
-    }
-    return attempt(write, "Could not save", nameKey(name));
+  // Adding a name twice adds it once, so no tap needs skipping.
+  const store = (names: string[]) =>
+    attempt(() => classes.addSubjects(classId, names), "Could not save", Symbol());
+
+  /** Resolves to whether the subjects were stored. */
+  async function addTyped(
+    { name: typed }: { name: string },
+    helpers: FormikHelpers<{ name: string }>,
+  ) {
+    const names = await readTyped(typed, taken, (problem) => helpers.setErrors({ name: problem }));
+    if (!names) return false;
+    const archived = names.flatMap((name) => findClash(name, allNames) ?? []);
+    if (archived.length > 0 && !(await ask(restoreQuestion(archived)))) return false;
+
+    // The field is emptied before the write, since the teacher types on meanwhile.
+    helpers.resetForm();
+    if (await store(names)) return true;
+    await helpers.setValues(({ name: typedSince }) => ({ name: `${typed}\n${typedSince}`.trim() }));
+    return false;
   }
 
   const form = useFormik({
-    initialValues: { name: renaming?.name ?? "" },
-    validationSchema: subjectForm(renaming?.archived ? [] : others),
-    onSubmit: ({ name }, { resetForm }) =>
-      store(tidyName(name), () => (closeAfter.current ? onClose() : resetForm())),
+    initialValues: { name: "" },
+    validationSchema: subjectListForm(taken),
+    onSubmit: addTyped,
   });
+  const typed = form.values.name;
   useDismissGuard(form.dirty);
 
-  function submit(thenClose: boolean) {
-    closeAfter.current = thenClose;
-    void form.submitForm();
+  async function finish() {
+    if (!tidyName(typed) || (await form.submitForm())) onClose();
+  }
+
+  function pick(name: string, stillTyped: string) {
+    if (!stillTyped) form.resetForm();
+    void store([name]);
   }
 
   return (
     <>
-      <SubjectField
+      <SubjectListField
         autoFocus
-        value={form.values.name}
+        value={typed}
         error={shownError(form, "name")}
         onChangeText={form.handleChange("name")}
-        onSubmitEditing={() => submit(!!renaming)}
+        onEnter={form.submitForm}
       />
-      {renaming ? (
-        <Button label="Save" onPress={() => submit(true)} />
-      ) : (
-        <>
-          <Inline>
-            <Button
-              grow
-              look="dashed"
-              label="Done"
-              onPress={() => (tidyName(form.values.name) ? submit(true) : onClose())}
-            />
-            <Button grow label="Add" onPress={() => submit(false)} />
-          </Inline>
-          {others.length > 0 && (
-            <Text aria-live="polite" tone="muted">
-              In this class: {others.join(", ")}
-            </Text>
-          )}
-          <SubjectSuggestions taken={subjects.map(({ name }) => name)} onPick={store} />
-        </>
-      )}
+      <Inline>
+        <Button grow look="dashed" label="Done" onPress={finish} />
+        <Button grow label="Add" onPress={form.submitForm} />
+      </Inline>
+      {summary && <Text tone="muted">{summary}</Text>}
+      <SubjectSuggestions taken={allNames} typed={typed} onPick={pick} />
     </>
   );
 }

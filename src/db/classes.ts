@@ -1,6 +1,7 @@
 import { isActive, newId, type ClassFields, type ListedKind } from "@desktally/core/entities";
 import { withLabels } from "@desktally/core/labels";
-import { max } from "drizzle-orm";
+import { freshNames, nameKey, takenNames } from "@desktally/core/names";
+import { eq, max } from "drizzle-orm";
 import { TABLES } from "./contents";
 import type { Db } from "./database";
 import { patchEntity, putEntity, requireEntity } from "./edits";
@@ -31,6 +32,31 @@ export async function addClass(db: Db, fields: ClassFields, subjectNames: readon
   const entry = await newEntry(db, "class");
   await putEntity(db, "class", { ...fields, ...entry, createdAt: new Date().toISOString() });
   for (const name of subjectNames) await addSubject(db, entry.id, name);
+  return entry.id;
+}
+
+/** Archives a class, and adds another in its place. */
+export async function replaceClass(
+  db: Db,
+  oldId: string,
+  fields: ClassFields,
+  subjectNames: readonly string[],
+) {
+  const { order } = await requireEntity(db, "class", oldId);
+  await patchEntity(db, "class", oldId, { archived: true });
+  const id = await addClass(db, fields, subjectNames);
+  await patchEntity(db, "class", id, { order });
+  return id;
+}
+
+/** Gives a class a subject in use by each name, restoring an archived one in place of making its twin. */
+export async function ensureSubjects(db: Db, classId: string, names: readonly string[]) {
+  const own = await db.select().from(subjects).where(eq(subjects.classId, classId));
+  for (const name of freshNames(names, takenNames(own))) {
+    const archived = own.find((subject) => nameKey(subject.name) === nameKey(name));
+    if (archived) await patchEntity(db, "subject", archived.id, { archived: false });
+    else await addSubject(db, classId, name);
+  }
 }
 
 /** Every class if `id` is a class's, or else the subjects of its class. */

@@ -1,62 +1,70 @@
-import type { ClassRoom, Subject } from "@desktally/core/entities";
-import { counted } from "@desktally/core/phrases";
+import { counted, isolate } from "@desktally/core/phrases";
 import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useAttempt } from "./useAttempt";
-import { useClass } from "./useClasses";
+import { useClass, type ShownClass, type ShownSubject } from "./useClasses";
 import { useServices } from "./useServices";
 
-/** Archives, restores and deletes a class or a subject. `onGone` follows an archive or a delete. */
+interface Steps {
+  /** Comes before an archive or a restore, and can call it off. */
+  mayGoOn?: () => Promise<boolean>;
+  /** Follows an archive or a delete. */
+  onGone?: () => void;
+}
+
+/** Archives, restores and deletes a class or a subject. */
 export function useArchiveAndDelete(
-  entry: ClassRoom | Subject,
-  onGone?: (deleted: boolean) => void,
+  entry: ShownClass | ShownSubject,
+  { mayGoOn = async () => true, onGone }: Steps = {},
 ) {
   const { classes, records } = useServices();
-  const { ask, toast } = useOverlays();
+  const { ask, tell, toast } = useOverlays();
   const attempt = useAttempt();
 
-  const { id, name, archived } = entry;
+  const { id, label, archived } = entry;
   const kind = "classId" in entry ? "subject" : "class";
   const classId = "classId" in entry ? entry.classId : id;
   const classSubjects = useClass(classId).subjects;
 
   async function archive() {
+    if (!(await mayGoOn())) return;
     await classes.archive(kind, id);
-    toast(`Archived ${name}`);
-    onGone?.(false);
+    toast(`Archived ${label}`);
+    onGone?.();
   }
 
-  const restore = () =>
-    attempt(async () => {
-      const clash = await classes.restore(kind, id);
-      if (clash) {
-        return ask({
-          title: `Cannot restore ${name}`,
-          message: `There is already a ${kind} called “${clash}”. Rename one of them, then restore.`,
-        });
-      }
-      toast(`Restored ${name}`);
-    });
+  async function restore() {
+    if (!(await mayGoOn())) return;
+    const clash = await classes.restore(kind, id);
+    if (!clash) return toast(`Restored ${label}`);
+    await tell(
+      `Cannot restore ${label}`,
+      `There is already a ${kind} called “${isolate(clash)}”. Rename one of them, then restore.`,
+    );
+  }
 
   async function remove() {
-    const total = await records.count({ classId, subjectId: kind === "subject" ? id : null });
+    const filter = { classId, subjectId: kind === "subject" ? id : null };
+    const total = await records.count(filter);
     const withSubjects = kind === "class" ? `${counted(classSubjects.length, "subject")} and ` : "";
     const loss = `This also deletes its ${withSubjects}${counted(total, "record")}, and cannot be undone.`;
     const answer = await ask({
-      title: `Delete ${name}?`,
+      title: `Delete ${label}?`,
       message: archived ? loss : `${loss} Archiving keeps everything for History and Export.`,
       answers: archived ? ["Delete"] : ["Archive instead", "Delete"],
       danger: "Delete",
     });
     if (answer === "Archive instead") await archive();
     if (answer !== "Delete") return;
+    // Sync may have brought records that the question did not count.
+    if ((await records.count(filter)) > total) return remove();
     await classes.remove(kind, id);
-    toast(`Deleted ${name}`);
-    onGone?.(true);
+    toast(`Deleted ${label}`);
+    onGone?.();
   }
 
   const menuEntries = [
     archived
-      ? ({ title: "Restore", icon: "arrow-undo-outline", run: restore } as const)
+      ? ({ title: "Restore", icon: "arrow-undo-outline", run: () => attempt(restore) } as const)
       : ({
           title: "Archive",
           detail: "Hide it, and keep its records",
@@ -70,5 +78,5 @@ export function useArchiveAndDelete(
       run: () => attempt(remove, "Could not delete"),
     } as const,
   ];
-  return { restore, menuEntries };
+  return { restore: () => attempt(restore), menuEntries };
 }

@@ -1,6 +1,6 @@
 import { isActive, type ClassFields, type ListedKind } from "@desktally/core/entities";
 import { findClash } from "@desktally/core/names";
-import { addClass, addSubject, listSiblings, moveEntry } from "../db/classes";
+import { addClass, ensureSubjects, listSiblings, moveEntry, replaceClass } from "../db/classes";
 import { patchEntity, removeEntity, requireEntity } from "../db/edits";
 import type { Effects, Storage } from "./storage";
 
@@ -16,7 +16,11 @@ export const createClassActions = ({ lists, write }: Storage) => ({
   edit: (id: string, fields: Partial<ClassFields>) =>
     write((db) => patchEntity(db, "class", id, fields), EDIT),
 
-  addSubject: (classId: string, name: string) => write((db) => addSubject(db, classId, name), EDIT),
+  startNextYear: (oldId: string, fields: ClassFields, subjectNames: readonly string[]) =>
+    write((db) => replaceClass(db, oldId, fields, subjectNames), EDIT),
+
+  addSubjects: (classId: string, names: readonly string[]) =>
+    write((db) => ensureSubjects(db, classId, names), EDIT),
 
   renameSubject: (id: string, name: string) =>
     write((db) => patchEntity(db, "subject", id, { name }), EDIT),

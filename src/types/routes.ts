@@ -5,12 +5,15 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 
+export type EditorPurpose = "new" | "edit" | "duplicate" | "nextYear";
+
 export type Routes = {
-  Classes: undefined;
+  /** `savedId` is a class to bring into view. */
+  Classes: { savedId: string } | undefined;
   Archive: undefined;
   Settings: undefined;
-  /** Edits `classId`, or makes a new class, as a copy of `copyOf` if that is given. */
-  ClassEditor: { classId?: string; copyOf?: string };
+  /** Every purpose but "new" starts from the class `classId`. */
+  ClassEditor: { purpose: EditorPurpose; classId?: string };
   ClassDetail: { classId: string };
   StillOwed: { classId: string };
   Check: Slot;

@@ -2,9 +2,9 @@ import { act, fireEventAsync, renderAsync, screen } from "@testing-library/react
 import { registerRootComponent } from "expo";
 import { selectionAsync } from "expo-haptics";
 import { openDatabaseAsync } from "expo-sqlite";
-import { BackHandler, Platform } from "react-native";
+import { BackHandler, Platform, View } from "react-native";
 import "../../index";
-import { Text } from "../../packages/ui/src/display/Text";
+
 import { openDatabase } from "../../src/db/database";
 import { listRecords } from "../../src/db/records";
 import { seedClass } from "../support/classes";
@@ -14,13 +14,18 @@ import { openTestSqlite } from "../support/sqlite";
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock("expo-haptics", () => ({ selectionAsync: jest.fn(async () => {}) }));
-jest.mock("../../packages/ui/src/display/Text", () => ({
-  Text: jest.fn(jest.requireActual("../../packages/ui/src/display/Text").Text),
-}));
 
 const [[Root]] = registerRootComponent.mock.calls;
 const backListeners = jest.spyOn(BackHandler, "addEventListener");
 let database;
+
+function onEachView(see) {
+  const { render } = View.prototype;
+  return jest.spyOn(View.prototype, "render").mockImplementation(function () {
+    see(this.props);
+    return render.call(this);
+  });
+}
 
 beforeEach(async () => {
   const sqlite = await openTestSqlite();
@@ -40,11 +45,12 @@ test("the real entry saves a check", async () => {
 
 test("a tap ticks, and renders no other seat", async () => {
   await button("Seat 2, not submitted");
-  Text.mockClear();
+  const rendered = [];
+  const watching = onEachView((props) => rendered.push(props["aria-label"]));
   selectionAsync.mockClear();
   await tap("Seat 2, not submitted");
-  const seatNumbers = Text.mock.calls.map(([props]) => props.children).filter(Number.isInteger);
-  expect(seatNumbers).toEqual([2]);
+  watching.mockRestore();
+  expect(rendered.filter((label) => label?.startsWith("Seat"))).toEqual(["Seat 2, submitted"]);
   expect(selectionAsync).toHaveBeenCalledTimes(1);
 });
 
@@ -69,13 +75,11 @@ test("the swipe on iOS and the back button on Android ask about unsaved marks", 
 
 test("a crash in a screen shows a way back, with the marks intact", async () => {
   const logged = jest.spyOn(console, "error").mockImplementation(() => {});
-  const real = Text.getMockImplementation();
-  Text.mockImplementation((props) => {
-    if (props.tone === "onSubmittedSeat") throw new Error("A fault in rendering");
-    return real(props);
+  const failing = onEachView((props) => {
+    if (props["aria-label"] === "Seat 3, submitted") throw new Error("A fault in rendering");
   });
   await tap("Seat 3, not submitted");
-  Text.mockImplementation(real);
+  failing.mockRestore();
   await tap("Back to the start");
   await tap(/Unfinished check/);
   expect(await button("Seat 3, submitted")).toBeOnTheScreen();

@@ -20,11 +20,13 @@ export const loseAnswer = (send) => send().then(stayOffline);
 /** The teacher app below its screens. `around` wraps each call to the server, as a network would. */
 export async function openPhone(url, databaseBytes) {
   const sqlite = await openTestSqlite(databaseBytes);
-  const storage = await openStorage(await openDatabase(sqlite), createQueryClient());
+  const queries = createQueryClient();
+  const storage = await openStorage(await openDatabase(sqlite), queries);
   const real = createClient(url);
   const vault = new Map();
   const phone = {
     sqlite,
+    queries,
     storage,
     vault,
     read: storage.read,

@@ -4,19 +4,30 @@ import type { ListedKind } from "./entities";
 import { MAX_EXPORT_DAYS, MAX_STUDENTS } from "./limits";
 import { nameProblem, tidyName } from "./names";
 import { countActive, parseStudentCount } from "./roster";
+import { readSubjects, subjectsProblem } from "./subject-list";
 
-export const nameRule = (kind: ListedKind, taken: readonly string[] = []) =>
+const textWithout = (problemIn: (typed: string) => string | null) =>
   string().test((typed = "", { createError }) => {
-    const problem = nameProblem(kind, typed, taken);
+    const problem = problemIn(typed);
     // As a function, the message is not read as a template.
     return problem === null || createError({ message: () => problem });
+  });
+
+const nameRule = (kind: ListedKind, taken: readonly string[]) =>
+  textWithout((typed) => nameProblem(kind, typed, taken));
+
+/** One subject or several. Text with commas passes if either way of reading it does. */
+const subjectListRule = (taken: readonly string[] = []) =>
+  textWithout((typed) => {
+    const { withCommas, splitAtCommas } = readSubjects(typed);
+    return subjectsProblem(withCommas, taken) && subjectsProblem(splitAtCommas, taken);
   });
 
 export const classForm = (takenNames: readonly string[]) =>
   object({
     name: nameRule("class", takenNames),
     subjectName: lazy((typed = "", { parent }) =>
-      tidyName(typed) ? nameRule("subject", parent.subjects) : string(),
+      tidyName(typed) ? subjectListRule(parent.subjects) : string(),
     ),
     studentCount: string().test(
       "count",
@@ -35,6 +46,9 @@ export const classForm = (takenNames: readonly string[]) =>
 
 export const subjectForm = (takenNames: readonly string[]) =>
   object({ name: nameRule("subject", takenNames) });
+
+export const subjectListForm = (takenNames: readonly string[]) =>
+  object({ name: subjectListRule(takenNames) });
 
 export const exportForm = object({
   end: string().test((_, { parent, createError }) => {

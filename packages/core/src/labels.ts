@@ -35,9 +35,10 @@ export function withLabels<T extends Entry>(entries: readonly T[]): Labelled<T>[
     }
   }
 
+  const inUse = new Set(entries.map((entry) => keyOf(entry, suffixes.get(entry))));
   return entries.map((entry) => {
     const suffix = suffixes.get(entry) ?? "";
-    const isSucceeded = entry.archived && twins.has(keyOf({ ...entry, archived: false }));
+    const isSucceeded = entry.archived && inUse.has(keyOf({ ...entry, archived: false }, suffix));
     const exportName = `${entry.name}${suffix}${isSucceeded ? " (archived)" : ""}`;
     return { ...entry, label: isolate(entry.name) + suffix, exportName };
   });

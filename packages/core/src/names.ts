@@ -1,6 +1,7 @@
 import { countGraphemes } from "unicode-segmenter/grapheme";
 import type { ListedKind } from "./entities";
 import { MAX_CLASS_NAME, MAX_SUBJECT_NAME } from "./limits";
+import { isolate } from "./phrases";
 
 const NAME_LIMITS = { class: MAX_CLASS_NAME, subject: MAX_SUBJECT_NAME };
 
@@ -10,6 +11,8 @@ const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 const GAPS = /[\s\x00-\x1f\x7f-\x9f]+/g;
 /** Joiners and selectors shape their neighbours, so names keep them and comparisons skip them. */
 const SHAPING = /[\u00ad\u200c-\u200f\ufe00-\ufe0f]/g;
+/** Letters that draw nothing. */
+const FILLERS = /[\u115f\u1160\u2800\u3164\uffa0]/g;
 /** The longest emoji take 15 code units; more than this is a pile of combining marks. */
 const UNITS_PER_CHARACTER = 16;
 
@@ -23,11 +26,13 @@ export const tidyName = (typed: string) =>
 
 /** Equal for names that a teacher would call the same: 7B, 7b and ７Ｂ. */
 export const nameKey = (name: string) =>
-  tidyName(name.normalize("NFKC").replace(SHAPING, "")).toUpperCase().toLowerCase();
+  tidyName(name.replace(FILLERS, " ").normalize("NFKC").replace(SHAPING, ""))
+    .toUpperCase()
+    .toLowerCase();
 
 export function visibleLength(typed: string): number {
   const name = tidyName(typed);
-  if (nameKey(name) === "") return 0;
+  if (name.replace(SHAPING, "").trim() === "") return 0;
   return Math.max(countGraphemes(name), Math.ceil(name.length / UNITS_PER_CHARACTER));
 }
 
@@ -48,14 +53,24 @@ export function freshNames(names: readonly string[], taken: readonly string[]): 
   return fresh;
 }
 
-/** What is wrong with a name, in a form or on the wire. Only forms pass names that are `taken`. */
-export function nameProblem(kind: ListedKind, typed: string, taken: readonly string[] = []) {
+/** The rule for a name on the wire. Names that released versions stored must go on passing it. */
+export function lengthProblem(kind: ListedKind, typed: string) {
   const length = visibleLength(typed);
   const limit = NAME_LIMITS[kind];
   if (length === 0) return `Enter a ${kind} name.`;
-  if (length > limit) return `A ${kind} name has at most ${limit} characters. This has ${length}.`;
+  return length > limit
+    ? `A ${kind} name has at most ${limit} characters. This has ${length}.`
+    : null;
+}
+
+/** The rule for a name in a form. */
+export function nameProblem(kind: ListedKind, typed: string, taken: readonly string[] = []) {
+  const problem = lengthProblem(kind, typed);
+  if (problem) return problem;
+  if (/^[\p{Default_Ignorable_Code_Point}\s]*$/u.test(nameKey(typed)))
+    return `Enter a ${kind} name.`;
   const clash = findClash(typed, taken);
-  return clash === undefined ? null : `There is already a ${kind} called “${clash}”.`;
+  return clash === undefined ? null : `There is already a ${kind} called “${isolate(clash)}”.`;
 }
 
 /** Each name that stands in `names` more than once. */
@@ -65,4 +80,13 @@ export function repeatedNames(names: readonly string[]): string[] {
     names.filter((_, index) => keys.lastIndexOf(keys[index]!) > index),
     [],
   );
+}
+
+/** The names that an entry may not take. Its own stays open to it, even if a twin has that too. */
+export function takenNames(
+  entries: readonly { name: string; archived: boolean }[],
+  ownName?: string,
+) {
+  const inUse = entries.filter(({ archived }) => !archived).map(({ name }) => name);
+  return freshNames(inUse, ownName === undefined ? [] : [ownName]);
 }

@@ -1,5 +1,5 @@
 import { groupBy } from "./group-by";
-import type { Roster } from "./roster";
+import { countActive, type Roster } from "./roster";
 import { differingSeats, seatsIn, stateAt, type Seats, type SeatState, type Status } from "./seats";
 import { tally } from "./tally";
 
@@ -58,12 +58,14 @@ export const listSeats = (numbers: readonly number[]) =>
 export const nameSeats = (numbers: readonly number[]) =>
   `${numbers.length === 1 ? "seat" : "seats"} ${listSeats(numbers)}`;
 
-/** "30 students · 2 vacant" */
-export const describeRoster = ({ studentCount, vacantSeats }: Roster) =>
-  dotted(
-    counted(studentCount, "student"),
-    vacantSeats.length > 0 && `${vacantSeats.length} vacant`,
+/** "24 students · 52 seats", or "30 students" when no seat is vacant. */
+export function describeRoster(roster: Roster): string {
+  const students = countActive(roster);
+  return dotted(
+    counted(students, "student"),
+    students < roster.studentCount && counted(roster.studentCount, "seat"),
   );
+}
 
 /** "20/28 (71%)" */
 export function describeScore(seats: Seats): string {

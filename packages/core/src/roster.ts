@@ -1,3 +1,4 @@
+import { DASHES, withPlainDigits } from "./digits";
 import { MAX_STUDENTS } from "./limits";
 
 export interface Roster {
@@ -14,12 +15,19 @@ export const fitRoster = ({ studentCount, vacantSeats }: Roster): Roster => ({
   vacantSeats: seatNumbers(studentCount).filter((seat) => vacantSeats.includes(seat)),
 });
 
-export const countActive = (roster: Roster) =>
-  roster.studentCount - fitRoster(roster).vacantSeats.length;
+export const activeSeats = ({ studentCount, vacantSeats }: Roster) =>
+  seatNumbers(studentCount).filter((seat) => !vacantSeats.includes(seat));
 
-/** Reads a typed count, full-width digits included. Null unless it is a whole number in range. */
+export const countActive = (roster: Roster) => activeSeats(roster).length;
+
+/** What gives a number a second reading: -1, .5, a slip such as 3O or l5, and a numeral such as ² or 十. */
+const SECOND_READINGS = [/-\s*\d/, /(^|\s)[.,٫]\d/, /\b[a-z]\d|\d[a-z]\b/i, /[\p{No}\p{Nl}十百]/u];
+
+/** Reads a typed count, with any label or unit around it. Null unless it is one whole number in range. */
 export function parseStudentCount(typed: string): number | null {
-  const digits = typed.trim().replace(/[０-９]/g, (digit) => digit.normalize("NFKC"));
-  const count = Number(digits);
-  return /^\d+$/.test(digits) && count >= 1 && count <= MAX_STUDENTS ? count : null;
+  const text = withPlainDigits(typed).replace(DASHES, "-");
+  const numbers = text.match(/\d+/g) ?? [];
+  if (numbers.length !== 1 || SECOND_READINGS.some((pattern) => pattern.test(text))) return null;
+  const count = Number(numbers[0]);
+  return count >= 1 && count <= MAX_STUDENTS ? count : null;
 }

@@ -3,6 +3,7 @@ import Papa from "papaparse";
 import { anySeats, fc } from "../../../tests/support/properties";
 import names from "../../../tests/fixtures/export-names.json";
 import sample from "../../../tests/fixtures/export-sample.json";
+import { seatTotalsToCsv } from "../src/export/by-seat";
 import { recordsToCsv } from "../src/export/csv";
 import { csvFileName } from "../src/export/file-name";
 import { tidyName } from "../src/names";
@@ -15,7 +16,10 @@ const anyName = fc
   .map(tidyName)
   .filter(Boolean);
 
-test("the sample export matches byte for byte", () => {
+test.each([
+  ["export-sample.csv", recordsToCsv],
+  ["export-sample-by-seat.csv", seatTotalsToCsv],
+])("the sample gives %s byte for byte", (file, toCsv) => {
   const records = sample.records
     .filter(({ date }) => date >= sample.range.start && date <= sample.range.end)
     .map((record) => ({
@@ -25,12 +29,9 @@ test("the sample export matches byte for byte", () => {
         seatNumbers(record.studentCount).map((seat) => record.marks[seat] ?? "vacant"),
       ),
     }));
-  const csv = recordsToCsv(
-    sample.class,
-    sample.subjects.map((name) => ({ id: name, name })),
-    records,
-  );
-  expect(Buffer.from(csv)).toEqual(readFileSync("tests/fixtures/export-sample.csv"));
+  const subjects = sample.subjects.map((name) => ({ id: name, name }));
+  const csv = toCsv(sample.class, subjects, records, { range: sample.range, overall: true });
+  expect(Buffer.from(csv)).toEqual(readFileSync(`tests/fixtures/${file}`));
 });
 
 test.each([

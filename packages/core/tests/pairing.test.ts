@@ -200,15 +200,15 @@ test("a teacher key that differs from the QR code's ends the attempt, with nothi
   );
 });
 
-test("a relay that swaps keys on a typed code yields different checks, and gets no second try", () => {
+test("a relay that swaps keys on a typed code yields different safety codes, and gets no second try", () => {
   const [teacher, impostor] = [teacherWith(), teacherWith()];
   const helper = guestOf(impostor);
   guestOf(teacher);
   const { safetyCode } = helper.state;
-  expect(check).toMatch(/^\w{4}$/);
-  expect(check).not.toBe(teacher.view.requests[0].safetyCode);
+  expect(safetyCode).toMatch(/^\w{4}$/);
+  expect(safetyCode).not.toBe(teacher.view.requests[0].safetyCode);
   helper.receive(writePacket({ ...readPacket(helper.traffic[1]), nonce: newNonce() }));
-  expect(helper.state.safetyCode).toBe(check);
+  expect(helper.state.safetyCode).toBe(safetyCode);
 });
 
 test("the teacher answers 30 commitments, and a repeated one alike", () => {

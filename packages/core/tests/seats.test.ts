@@ -1,5 +1,5 @@
 import { anyRoster, anySeats, fc } from "../../../tests/support/properties";
-import { describeRest, describeScore, nameSeats } from "../src/phrases";
+import { describeScore, nameExceptions, nameSeats } from "../src/phrases";
 import { blankSeats, reseat, rosterOf, stepSeat, submitRemaining, unmarked } from "../src/seats";
 import { tally } from "../src/tally";
 
@@ -18,8 +18,8 @@ test("rates round halves up, for every possible class", () => {
 
 test("late and excused are not submitted, and vacant seats are in no total", () => {
   expect(describeScore("slevn")).toBe("1/4 (25%)");
-  expect(describeRest("slevn")).toBe("1 late · 1 excused · 1 not submitted");
-  expect(describeRest("svs")).toBe("Everyone submitted");
+  expect(nameExceptions("slevn")).toBe("Not submitted 5 · late 2 · excused 3");
+  expect(nameExceptions("svs")).toBe("Everyone submitted");
 });
 
 test("a tap cycles not submitted, submitted, late, excused, and leaves a vacant seat", () => {

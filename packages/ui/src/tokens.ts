@@ -65,8 +65,15 @@ export const CLASS_TONES: Record<ClassColour, Tone> = {
 };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
-export const radius = { card: 12, button: 14, group: 16, sheet: 24, pill: 22 };
-export const size = { target: 44, control: 50, column: 600, stroke: 1.5, seatStroke: 2 };
+export const radius = { strip: 6, card: 12, button: 14, group: 16, sheet: 24, pill: 22 };
+export const size = {
+  target: 44,
+  control: 50,
+  column: 600,
+  stroke: 1.5,
+  seatStroke: 2,
+  thinRow: 20,
+};
 export const MOTION_MS = 200;
 
 export const typeScale = {

@@ -10,6 +10,7 @@ import { useState } from "react";
 import { DayStepper } from "../../components/DayStepper";
 import { Deleted } from "../../components/Deleted";
 import { useSubjectSheet } from "../../components/SubjectSheet";
+import { useArchivedCaption } from "../../hooks/useArchivedCaption";
 import { useClass } from "../../hooks/useClasses";
 import { useToday } from "../../hooks/useServices";
 import type { RouteProps } from "../../types/routes";
@@ -20,6 +21,7 @@ import { Subjects } from "./components/Subjects";
 export function ClassDetail({ navigation, route }: RouteProps<"ClassDetail">) {
   const { classId } = route.params;
   const { classRoom, subjects } = useClass(classId);
+  useArchivedCaption(classRoom);
   const openSubjectSheet = useSubjectSheet(classId);
   const today = useToday();
   // Null follows today, over midnight too.
@@ -34,14 +36,14 @@ export function ClassDetail({ navigation, route }: RouteProps<"ClassDetail">) {
 
   const header = (
     <Header
-      title={classRoom.name}
+      title={classRoom.label}
       subtitle={describeRoster(classRoom)}
       onBack={navigation.goBack}
       right={
         <IconButton
           icon="create-outline"
           label="Edit class"
-          onPress={() => navigation.navigate("ClassEditor", { classId })}
+          onPress={() => navigation.navigate("ClassEditor", { purpose: "edit", classId })}
         />
       }
     />

@@ -5,9 +5,10 @@ import { Field } from "@desktally/ui/controls/Field";
 import { Header } from "@desktally/ui/layout/Header";
 import { Screen } from "@desktally/ui/layout/Screen";
 import { Reveal } from "@desktally/ui/layout/Reveal";
-import { useState } from "react";
 import { Deleted } from "../../components/Deleted";
 import { shownError } from "../../components/shownError";
+import { useArchivedCaption } from "../../hooks/useArchivedCaption";
+import { useClass } from "../../hooks/useClasses";
 import type { RouteProps } from "../../types/routes";
 import { ClassMenu } from "./components/ClassMenu";
 import { ColourChoice } from "./components/ColourChoice";
@@ -16,32 +17,34 @@ import { SeatCount } from "./components/SeatCount";
 import { Vacancies } from "./components/Vacancies";
 import { useClassForm } from "./functions/useClassForm";
 
-/** From the top of the screen down. */
-const FIELDS = ["name", "studentCount", "vacantSeats", "subjectName"] as const;
+const TITLES = {
+  new: "New class",
+  duplicate: "New class",
+  edit: "Edit class",
+  nextYear: "Start next year",
+};
 
 export function ClassEditor({ navigation, route: { params } }: RouteProps<"ClassEditor">) {
-  const { form, editing, leave } = useClassForm(params);
-  // A new object at each Save, so that the same error is brought into view again.
-  const [firstError, setFirstError] = useState<{ field?: string }>({});
-  const revealing = (field: (typeof FIELDS)[number]) => firstError.field === field && firstError;
-  if (params.classId && !editing) return <Deleted what="class" />;
+  const { purpose, classId } = params;
+  const { classRoom } = useClass(classId);
+  const { form, firstError, save, ...menuSteps } = useClassForm(params);
+  useArchivedCaption(purpose === "edit" ? classRoom : undefined);
+  if (!classRoom && (purpose === "edit" || purpose === "nextYear")) return <Deleted what="class" />;
 
-  async function save() {
-    const errors = await form.validateForm();
-    setFirstError({ field: FIELDS.find((field) => errors[field]) });
-    await form.submitForm();
-  }
+  let subtitle;
+  if (purpose === "nextYear") subtitle = `Save archives this year’s ${classRoom?.label}`;
+  if (purpose === "edit" && classRoom?.archived) subtitle = "This class is archived";
+  const revealing = (field: typeof firstError.field) => firstError.field === field && firstError;
 
   return (
     <Screen
       header={
         <Header
-          title={editing ? "Edit class" : "New class"}
+          title={TITLES[purpose]}
+          subtitle={subtitle}
           onBack={navigation.goBack}
           right={
-            editing && (
-              <ClassMenu classRoom={editing} onDeleted={() => leave(navigation.popToTop)} />
-            )
+            purpose === "edit" && classRoom && <ClassMenu classRoom={classRoom} {...menuSteps} />
           }
         />
       }
@@ -51,7 +54,7 @@ export function ClassEditor({ navigation, route: { params } }: RouteProps<"Class
         <Field
           label="Class name"
           note={`${visibleLength(form.values.name)}/${MAX_CLASS_NAME}`}
-          autoFocus={!editing}
+          autoFocus={purpose !== "edit"}
           autoCapitalize="words"
           value={form.values.name}
           error={shownError(form, "name")}
@@ -64,7 +67,7 @@ export function ClassEditor({ navigation, route: { params } }: RouteProps<"Class
       <Reveal when={revealing("vacantSeats")}>
         <Vacancies form={form} />
       </Reveal>
-      {!editing && (
+      {purpose !== "edit" && (
         <Reveal when={revealing("subjectName")}>
           <NewSubjects form={form} />
         </Reveal>

@@ -7,6 +7,7 @@ import { Empty } from "@desktally/ui/display/Empty";
 import { Header } from "@desktally/ui/layout/Header";
 import { IconButton } from "@desktally/ui/controls/IconButton";
 import { Inline } from "@desktally/ui/layout/Layout";
+import { Reveal } from "@desktally/ui/layout/Reveal";
 import { Screen } from "@desktally/ui/layout/Screen";
 import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useRecoveryKeySheet } from "../../components/RecoveryKeySheet";
@@ -23,7 +24,7 @@ import { SyncNotices } from "./components/SyncNotices";
 import { UnfinishedChecks } from "./components/UnfinishedChecks";
 import { useRecentRecords } from "./functions/useRecentRecords";
 
-export function Classes({ navigation }: RouteProps<"Classes">) {
+export function Classes({ navigation, route }: RouteProps<"Classes">) {
   const today = useToday();
   const { sheet } = useOverlays();
   const { sync, pairing } = useServices();
@@ -47,7 +48,7 @@ export function Classes({ navigation }: RouteProps<"Classes">) {
       icon="add"
       label="New class"
       look={classes.length > 0 ? "dashed" : "filled"}
-      onPress={() => navigation.navigate("ClassEditor", {})}
+      onPress={() => navigation.navigate("ClassEditor", { purpose: "new" })}
     />
   );
 
@@ -95,13 +96,14 @@ export function Classes({ navigation }: RouteProps<"Classes">) {
         </Empty>
       ) : records.data ? (
         classes.map((classRoom) => (
-          <ClassCard
-            key={classRoom.id}
-            classRoom={classRoom}
-            subjects={subjectsOf.get(classRoom.id) ?? []}
-            records={recordsOf.get(classRoom.id) ?? []}
-            today={today}
-          />
+          <Reveal key={classRoom.id} when={classRoom.id === route.params?.savedId}>
+            <ClassCard
+              classRoom={classRoom}
+              subjects={subjectsOf.get(classRoom.id) ?? []}
+              records={recordsOf.get(classRoom.id) ?? []}
+              today={today}
+            />
+          </Reveal>
         ))
       ) : (
         <LoadingOrFailed query={records} />

@@ -13,6 +13,7 @@ import { Deleted } from "../../components/Deleted";
 import { GroupingChoice } from "../../components/GroupingChoice";
 import { RestoreBanner } from "../../components/RestoreBanner";
 import { SubjectChoices } from "../../components/SubjectChoices";
+import { useArchivedCaption } from "../../hooks/useArchivedCaption";
 import { useClass, useClasses } from "../../hooks/useClasses";
 import type { RouteProps } from "../../types/routes";
 import { useExportForm } from "./functions/useExportForm";
@@ -27,6 +28,7 @@ export function Export({ navigation, route }: RouteProps<"Export">) {
   const { values } = form;
   const { classes } = useClasses();
   const { classRoom, subjects } = useClass(values.classId);
+  useArchivedCaption(classRoom);
   const bind = <Field extends "grouping" | "mode" | "start" | "end">(field: Field) => ({
     value: values[field],
     onChange: (value: string) => form.setFieldValue(field, value),

@@ -13,6 +13,7 @@ import { LoadingOrFailed } from "../../components/LoadingOrFailed";
 import { RestoreBanner } from "../../components/RestoreBanner";
 import { SubjectChoices } from "../../components/SubjectChoices";
 import { useRecords, type RecordFilter } from "../../hooks/queries";
+import { useArchivedCaption } from "../../hooks/useArchivedCaption";
 import { useClass } from "../../hooks/useClasses";
 import type { RouteProps } from "../../types/routes";
 import { DayList } from "./components/DayList";
@@ -21,6 +22,7 @@ import { SeatList } from "./components/SeatList";
 export function History({ navigation, route: { params } }: RouteProps<"History">) {
   const { classId } = params;
   const { classRoom, subjects } = useClass(classId);
+  useArchivedCaption(classRoom);
   const [grouping, setGrouping] = useState<Grouping>("day");
   const [month, setMonth] = useState(params.month);
   const [chosenId, setChosenId] = useState<string | null>(null);

@@ -1,6 +1,7 @@
 import sanitize from "sanitize-filename";
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 import { monthAround, type DayRange } from "../days";
+import { digestOf } from "../digest";
 
 /** Whether a row stands for a record or for a seat. */
 export type Grouping = "day" | "seat";
@@ -10,13 +11,20 @@ const PART_UNITS = 36;
 /** Legal in a file name, but not in the file URL that the share sheet takes. */
 const BREAKS_A_URL = /[\s#%[\]{}^`]+/g;
 
-function namePart(name: string, fallback: string): string {
-  let part = "";
+/** Ends a name that is too long with a few letters of its digest, so that two such names differ. */
+function shorten(name: string): string {
+  if (name.length <= PART_UNITS) return name;
+  let start = "";
   for (const character of splitGraphemes(name)) {
-    if (part.length + character.length > PART_UNITS) break;
-    part += character;
+    // The ending takes five bytes, or the room of two code units.
+    if (start.length + character.length > PART_UNITS - 2) break;
+    start += character;
   }
-  const safe = sanitize(part, { replacement: "-" }).replace(BREAKS_A_URL, "-");
+  return `${start} ${digestOf(name).slice(0, 4)}`;
+}
+
+function namePart(name: string, fallback: string): string {
+  const safe = sanitize(shorten(name), { replacement: "-" }).replace(BREAKS_A_URL, "-");
   return safe.replace(/^[.-]+|-+$/g, "") || fallback;
 }
 

@@ -1,3 +1,5 @@
+import { withPlainDigits } from "../digits";
+
 const CURRENCY = "[$¢£¤¥฿\\u20a0-\\u20c0]";
 const MONTH =
   "(jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|" +
@@ -10,9 +12,9 @@ const NOT_TEXT = [
   /^[=+\-−@]/,
   /^(true|false)$/i,
   /^#(n\/a|[a-z/0]+[!?])$/i,
-  // A number: 007, 3.10, 1E3, 71%, $5, (7).
+  // A number: 007, 3.10, 1E3, 6e 1, 71%, $5, (7).
   new RegExp(
-    `^\\(?(${CURRENCY}|%)? ?-?[.,]?\\d[\\d.,]*(e[+-]?\\d+)? ?(${CURRENCY}|[%+-])?\\)?$`,
+    `^\\(?(${CURRENCY}|%)? ?-?[.,]?\\d[\\d.,]*( ?e ?[+-]? ?\\d+)? ?(${CURRENCY}|[%+-])?\\)?$`,
     "i",
   ),
   // A date, fraction or time in figures: 7-1, 1 1/2, 9:30 pm, 2025-03-04T10:00, 7 A.
@@ -29,6 +31,9 @@ const PLAIN_INTEGER = /^(0|[1-9]\d{0,10})$/;
 /** Puts an apostrophe before a name that a spreadsheet would run, or show as something else. */
 export function keepAsText(name: string): string {
   if (PLAIN_INTEGER.test(name)) return name;
-  const seen = name.normalize("NFKC").trim();
+  const seen = withPlainDigits(name.normalize("NFKC"))
+    .replace(/[٫٬]/g, ".")
+    .replace("٪", "%")
+    .trim();
   return NOT_TEXT.some((pattern) => pattern.test(seen)) ? `'${name}` : name;
 }

@@ -1,9 +1,9 @@
 import Papa from "papaparse";
 import { keepAsText } from "./spreadsheet";
 
-/** A name as one cell. Names are the only text that a teacher puts in a file. */
+/** A name as one cell. A semicolon is quoted for spreadsheets that part cells there too. */
 export const nameCell = (name: string) =>
-  Papa.unparse([[keepAsText(name)]], { quotes: (cell: string) => cell.startsWith("'") });
+  Papa.unparse([[keepAsText(name)]], { quotes: (cell: string) => /^'|;/.test(cell) });
 
 /** Takes `nameCell`s, numbers, dates and fixed words. Examining those too would be most of the work. */
 export const toCsvText = (rows: (string | number | null)[][]) =>

@@ -1,4 +1,5 @@
 import { createView, randomBytes } from "@noble/hashes/utils.js";
+import { DASHES, withPlainDigits } from "../digits";
 import { isId } from "../text-schemas";
 
 const CODES = 1_000_000;
@@ -12,10 +13,14 @@ export function newCode(): string {
 
 export const formatCode = (code: string) => `${code.slice(0, 3)} ${code.slice(3)}`;
 
-/** The six digits of a typed code, whatever its spacing, dashes and digit width. */
+/** The six digits of a typed code, in any script, with any spacing, and with any words around them. */
 export function parseCode(typed: string): string | null {
-  const digits = typed.normalize("NFKC").replace(/[\s.\-\u200b-\u2015\u2212ー]/g, "");
-  return /^\d{6}$/.test(digits) ? digits : null;
+  const codes = withPlainDigits(typed)
+    .replace(DASHES, "")
+    .split(/\p{L}+/u)
+    .map((part) => part.replace(/\D/g, ""))
+    .filter((digits) => digits.length === 6);
+  return codes.length === 1 ? codes[0]! : null;
 }
 
 /** What the QR code holds. */

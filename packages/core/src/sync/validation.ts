@@ -1,7 +1,7 @@
 import { isDay } from "../days";
 import { CLASS_COLOURS, KINDS, recordIdOf, ROW_WIDTHS, SOURCES, type Kind } from "../entities";
 import { marksProblem, rosterProblem } from "../marks";
-import { nameProblem, tidyName } from "../names";
+import { lengthProblem, tidyName } from "../names";
 import type { Roster } from "../roster";
 import { isId } from "../text-schemas";
 import { isInstant } from "./clock";
@@ -129,5 +129,5 @@ export function itemProblem(value: unknown): string | null {
   }
   if (item.name !== tidyName(item.name))
     return "name must have no control characters or loose white space";
-  return nameProblem(item.kind, item.name);
+  return lengthProblem(item.kind, item.name);
 }

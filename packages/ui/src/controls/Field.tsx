@@ -36,7 +36,7 @@ export function Field({ label, note, error, before, after, style, autoFocus, ...
           {...input}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={[styles.input, style]}
+          style={[styles.input, input.multiline && styles.lines, style]}
         />
         {after}
       </View>
@@ -55,6 +55,7 @@ const useStyles = themed((palette) => ({
   },
   focused: { borderColor: palette.primary, boxShadow: `0 0 0 1px ${palette.primary}` },
   invalid: { borderColor: palette.danger, boxShadow: `0 0 0 1px ${palette.danger}` },
+  lines: { paddingVertical: 14, lineHeight: 20 },
   input: {
     ...typeScale.input,
     flex: 1,

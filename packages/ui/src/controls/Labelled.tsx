@@ -11,7 +11,6 @@ export interface LabelProps {
 }
 
 export function Labelled({ label, note, error, children }: LabelProps & { children: ReactNode }) {
-  useAnnounce(error);
   return (
     <Stack>
       <Inline spread wrap gap="xs">
@@ -23,11 +22,17 @@ export function Labelled({ label, note, error, children }: LabelProps & { childr
         )}
       </Inline>
       {children}
-      {!!error && (
-        <Text role="alert" tone="danger">
-          {error}
-        </Text>
-      )}
+      <FieldError error={error} />
     </Stack>
+  );
+}
+
+export function FieldError({ error }: Pick<LabelProps, "error">) {
+  useAnnounce(error);
+  if (!error) return null;
+  return (
+    <Text role="alert" tone="danger">
+      {error}
+    </Text>
   );
 }

@@ -18,6 +18,7 @@ export interface Question<Answer extends string> {
 }
 
 interface Props<Answer extends string> extends Question<Answer> {
+  caption: string | undefined;
   onAnswer: (answer?: Answer) => void;
 }
 
@@ -27,12 +28,18 @@ export function Dialog<Answer extends string>({
   answers = [],
   danger,
   cancel,
+  caption,
   onAnswer,
 }: Props<Answer>) {
   const styles = useStyles();
   return (
     <Entrance style={styles.dialog}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {!!caption && (
+          <Text kind="label" tone="warning" centred>
+            {caption}
+          </Text>
+        )}
         <Text heading={2} kind="section" centred>
           {title}
         </Text>

@@ -1,3 +1,4 @@
+import { dotted } from "@desktally/core/phrases";
 import { createContext, type ReactNode } from "react";
 import { Row } from "../controls/Row";
 import type { IconName } from "../display/Icon";
@@ -35,6 +36,8 @@ export interface Overlays {
   menu(title: string, entries: (MenuEntry | false)[]): Promise<void>;
   toast(text: string): void;
   isAnyOpen(): boolean;
+  /** A line that every sheet and question of this screen carries, since they hide its header. */
+  setCaption(caption: string | undefined): void;
 }
 
 const DISCARD_TYPING = {
@@ -50,14 +53,14 @@ export const OverlayContext = createContext<Overlays | null>(null);
 export const GuardContext = createContext<(guarded: boolean) => void>(() => {});
 
 /** The overlays of one screen or sheet. When it goes, they close as if dismissed, and no more open. */
-export function createOverlayScope(layers: Layers) {
+export function createOverlayScope(layers: Layers, caption?: string) {
   const closers = new Set<() => void>();
   let present = true;
 
   function open<T>(title: string, render: (close: Close<T>, dismiss: () => void) => ReactNode) {
     return new Promise<T | undefined>((resolve) => {
       if (!present) return resolve(undefined);
-      const inner = createOverlayScope(layers);
+      const inner = createOverlayScope(layers, caption);
       let guarded = false;
 
       function close(result?: T) {
@@ -86,7 +89,7 @@ export function createOverlayScope(layers: Layers) {
   const overlays: Overlays = {
     sheet: (title, render, { subtitle, body } = {}) =>
       open(title, (close, dismiss) => (
-        <Sheet title={title} subtitle={subtitle} onClose={dismiss}>
+        <Sheet title={title} subtitle={dotted(caption, subtitle)} onClose={dismiss}>
           {body === "own" ? (
             render(close)
           ) : (
@@ -95,13 +98,14 @@ export function createOverlayScope(layers: Layers) {
         </Sheet>
       )),
 
-    ask: (question) => open(question.title, (close) => <Dialog {...question} onAnswer={close} />),
+    ask: (question) =>
+      open(question.title, (close) => <Dialog {...question} caption={caption} onAnswer={close} />),
 
     confirmLoss: async ({ verb, ...question }) =>
       (await overlays.ask({ ...question, answers: [verb], danger: verb })) === verb,
 
     async tell(title, message) {
-      await createOverlayScope(layers).overlays.ask({ title, message });
+      await createOverlayScope(layers, caption).overlays.ask({ title, message });
     },
 
     async menu(title, entries) {
@@ -111,6 +115,10 @@ export function createOverlayScope(layers: Layers) {
         );
       const chosen = await overlays.sheet(title, rows, { body: "rows" });
       await chosen?.run();
+    },
+
+    setCaption(text) {
+      caption = text;
     },
 
     toast: layers.toast,

@@ -26,6 +26,7 @@ interface Props {
   disabled: boolean;
   flagged: boolean;
   withGlyph: boolean;
+  thin: boolean;
   onPress?: (seat: number) => void;
   onHold?: (seat: number) => void;
 }
@@ -38,6 +39,7 @@ export const Seat = memo(function Seat({
   disabled,
   flagged,
   withGlyph,
+  thin,
   onPress,
   onHold,
 }: Props) {
@@ -64,15 +66,16 @@ export const Seat = memo(function Seat({
       onAccessibilityTap={press}
       accessibilityActions={hold && HOLD_ACTIONS}
       onAccessibilityAction={hold}
-      style={[styles.seat, styles[look], pressed && pressedLook]}
+      style={[styles.seat, styles[look], thin && styles.thin, pressed && pressedLook]}
     >
       <Text
-        maxFontSizeMultiplier={1.25}
+        maxFontSizeMultiplier={thin ? 1 : 1.25}
         style={[
           styles.number,
           ink,
           withGlyph && !glyph && styles.aboveNoGlyph,
           look === "vacant" && styles.struck,
+          thin && styles.thinNumber,
         ]}
       >
         {seat}
@@ -109,6 +112,8 @@ const useStyles = themed((palette) => ({
     userSelect: "none",
   },
   struck: { fontWeight: "400", textDecorationLine: "line-through" },
+  thin: { borderRadius: radius.strip },
+  thinNumber: { fontSize: 11, lineHeight: 14 },
   glyph: { height: GLYPH_HEIGHT, lineHeight: GLYPH_HEIGHT },
   aboveNoGlyph: { marginBottom: GLYPH_HEIGHT },
   flag: {

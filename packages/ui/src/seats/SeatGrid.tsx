@@ -30,7 +30,7 @@ export function SeatGrid({ seats, perRow, ...shared }: Props) {
   const [pressed, setPressed] = useState<number[]>([]);
   const grid = useRef<View>(null);
   const viewport = useViewport()!;
-  const plan = planGrid(seats, perRow, useWindowDimensions().width);
+  const plan = planGrid(seats, perRow, useWindowDimensions().width, !editsRoster);
   const heightAt = (rowHeight: number) => gridHeight(plan, editsRoster ? size.control : rowHeight);
 
   const touchHandlers = useFingers({
@@ -91,7 +91,7 @@ const SeatRow = memo(function SeatRow({
 }: RowProps) {
   const states = seatStates(seats);
   return (
-    <View style={[styles.row, { gap }]}>
+    <View style={[shared.thin ? styles.thinRow : styles.row, { gap }]}>
       {seatNumbers(columns).map((column) => {
         const seat = before + column;
         const state = states[column - 1];
@@ -116,6 +116,7 @@ const SeatRow = memo(function SeatRow({
 const styles = StyleSheet.create({
   grid: { flexGrow: 1 },
   row: { flex: 1, flexDirection: "row" },
+  thinRow: { height: size.thinRow, flexDirection: "row" },
   // With a seat's border, a short last row keeps the same widths.
   filler: { flex: 1, borderWidth: size.seatStroke, borderColor: "transparent" },
 });

@@ -1,5 +1,5 @@
 import type { SeatsPerRow } from "@desktally/core/entities";
-import type { Seats } from "@desktally/core/seats";
+import { seatsIn, type Seats } from "@desktally/core/seats";
 import type { Box } from "../layout/useViewport";
 import { size, space } from "../tokens";
 
@@ -7,6 +7,8 @@ export interface GridRow {
   /** The number of seats in the rows above. */
   before: number;
   seats: Seats;
+  /** Nobody sits in it, so it is only a strip. */
+  thin: boolean;
 }
 
 export interface GridPlan {
@@ -20,18 +22,29 @@ function usualColumns(seatCount: number) {
   return seatCount <= 42 ? 6 : 7;
 }
 
-export function planGrid(seats: Seats, perRow: SeatsPerRow, windowWidth: number): GridPlan {
+export function planGrid(
+  seats: Seats,
+  perRow: SeatsPerRow,
+  windowWidth: number,
+  foldsEmptyRows: boolean,
+): GridPlan {
   const columns = perRow ?? usualColumns(seats.length);
   const spare = windowWidth - 2 * space.lg - columns * size.target;
   const gap = Math.max(2, Math.min(space.sm, Math.floor(spare / (columns - 1))));
   const rows = [];
-  for (let before = 0; before < seats.length; before += columns)
-    rows.push({ before, seats: seats.slice(before, before + columns) });
+  for (let before = 0; before < seats.length; before += columns) {
+    const inRow = seats.slice(before, before + columns);
+    rows.push({
+      before,
+      seats: inRow,
+      thin: foldsEmptyRows && seatsIn(inRow, "vacant").length === inRow.length,
+    });
+  }
   return { rows, columns, gap };
 }
 
 export const gridHeight = ({ rows, gap }: GridPlan, rowHeight: number) =>
-  rows.length * (rowHeight + gap) - gap;
+  rows.reduce((height, { thin }) => height + gap + (thin ? size.thinRow : rowHeight), -gap);
 
 export const isInside = (box: Box, x: number, y: number) =>
   x >= box.left && x < box.left + box.width && y >= box.top && y < box.top + box.height;
@@ -44,10 +57,10 @@ export function seatAt(plan: GridPlan, grid: Box, x: number, y: number): number 
   const column = Math.floor((x - grid.left) / columnPitch);
   if ((x - grid.left) % columnPitch > columnPitch - gap) return null;
 
-  const rowHeight = (grid.height - gridHeight(plan, 0)) / rows.length;
+  const rowHeight = (grid.height - gridHeight(plan, 0)) / rows.filter(({ thin }) => !thin).length;
   let top = grid.top;
   for (const row of rows) {
-    const bottom = top + rowHeight;
+    const bottom = top + (row.thin ? size.thinRow : rowHeight);
     if (y >= top && y <= bottom && column < row.seats.length) return row.before + column + 1;
     top = bottom + gap;
   }

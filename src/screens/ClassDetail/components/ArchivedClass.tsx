@@ -1,4 +1,3 @@
-import type { ClassRoom } from "@desktally/core/entities";
 import { Button } from "@desktally/ui/controls/Button";
 import { Empty } from "@desktally/ui/display/Empty";
 import { Screen } from "@desktally/ui/layout/Screen";
@@ -6,10 +5,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useAttempt } from "../../../hooks/useAttempt";
 import { useArchiveAndDelete } from "../../../hooks/useArchiveAndDelete";
+import type { ShownClass } from "../../../hooks/useClasses";
 import { useServices, useToday } from "../../../hooks/useServices";
 import type { Navigation } from "../../../types/routes";
 
-export function ArchivedClass({ header, classRoom }: { header: ReactNode; classRoom: ClassRoom }) {
+export function ArchivedClass({ header, classRoom }: { header: ReactNode; classRoom: ShownClass }) {
   const navigation = useNavigation<Navigation>();
   const { records } = useServices();
   const today = useToday();

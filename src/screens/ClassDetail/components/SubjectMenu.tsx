@@ -1,23 +1,30 @@
-import type { Subject } from "@desktally/core/entities";
 import { IconButton } from "@desktally/ui/controls/IconButton";
 import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { ReorderList } from "../../../components/ReorderList";
-import { useSubjectSheet } from "../../../components/SubjectSheet";
 import { useArchiveAndDelete } from "../../../hooks/useArchiveAndDelete";
+import type { ShownSubject } from "../../../hooks/useClasses";
+import { RenameForm } from "./RenameForm";
 
-export function SubjectMenu({ subject, canReorder }: { subject: Subject; canReorder: boolean }) {
+export function SubjectMenu({
+  subject,
+  canReorder,
+}: {
+  subject: ShownSubject;
+  canReorder: boolean;
+}) {
   const { menu, sheet } = useOverlays();
   const { menuEntries } = useArchiveAndDelete(subject);
-  const openSubjectSheet = useSubjectSheet(subject.classId);
+  const rename = () =>
+    sheet("Rename subject", (close) => <RenameForm subject={subject} onRenamed={close} />);
   const reorder = () =>
     sheet("Reorder subjects", () => <ReorderList classId={subject.classId} />, { body: "rows" });
   const open = () =>
-    menu(subject.name, [
-      { title: "Rename", icon: "create-outline", run: () => openSubjectSheet(subject) },
+    menu(subject.label, [
+      { title: "Rename", icon: "create-outline", run: rename },
       canReorder && { title: "Reorder", icon: "swap-vertical", run: reorder },
       ...menuEntries,
     ]);
   return (
-    <IconButton icon="ellipsis-horizontal" label={`Actions for ${subject.name}`} onPress={open} />
+    <IconButton icon="ellipsis-horizontal" label={`Actions for ${subject.label}`} onPress={open} />
   );
 }

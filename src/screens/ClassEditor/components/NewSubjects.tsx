@@ -1,32 +1,40 @@
-import { nameRule } from "@desktally/core/forms";
 import { tidyName } from "@desktally/core/names";
 import { Button } from "@desktally/ui/controls/Button";
 import { Chip } from "@desktally/ui/controls/Chip";
 import { Inline, Stack } from "@desktally/ui/layout/Layout";
-import { SubjectField, SubjectSuggestions } from "../../../components/SubjectEntry";
-import type { ClassForm } from "../functions/useClassForm";
+import {
+  SubjectListField,
+  SubjectSuggestions,
+  useTypedSubjects,
+} from "../../../components/SubjectEntry";
+import type { ClassForm } from "../functions/values";
 
 export function NewSubjects({ form }: { form: ClassForm }) {
+  const readTyped = useTypedSubjects();
   const { subjects, subjectName } = form.values;
-  const setSubjects = (names: string[]) => form.setFieldValue("subjects", names);
+  const add = (names: string[], stillTyped: string) =>
+    form.setValues((values) => ({
+      ...values,
+      subjects: [...subjects, ...names],
+      subjectName: stillTyped,
+    }));
 
-  function addTyped() {
-    if (!nameRule("subject", subjects).isValidSync(subjectName)) return;
-    void form.setValues({
-      ...form.values,
-      subjects: [...subjects, tidyName(subjectName)],
-      subjectName: "",
-    });
+  async function addTyped() {
+    if (!tidyName(subjectName)) return;
+    const names = await readTyped(subjectName, subjects, (problem) =>
+      form.setFieldError("subjectName", problem),
+    );
+    if (names) await add(names, "");
   }
 
   return (
     <Stack>
-      <SubjectField
+      <SubjectListField
         placeholder="Now or later"
         value={subjectName}
         error={form.errors.subjectName}
         onChangeText={form.handleChange("subjectName")}
-        onSubmitEditing={addTyped}
+        onEnter={addTyped}
         after={
           <Button look="bare" label="Add" disabled={!tidyName(subjectName)} onPress={addTyped} />
         }
@@ -40,12 +48,21 @@ export function NewSubjects({ form }: { form: ClassForm }) {
               icon="close"
               label={name}
               aria-label={`Remove ${name}`}
-              onPress={() => setSubjects(subjects.filter((other) => other !== name))}
+              onPress={() =>
+                form.setFieldValue(
+                  "subjects",
+                  subjects.filter((other) => other !== name),
+                )
+              }
             />
           ))}
         </Inline>
       )}
-      <SubjectSuggestions taken={subjects} onPick={(name) => setSubjects([...subjects, name])} />
+      <SubjectSuggestions
+        taken={subjects}
+        typed={subjectName}
+        onPick={(name, stillTyped) => add([name], stillTyped)}
+      />
     </Stack>
   );
 }

@@ -8,7 +8,7 @@ import { Labelled } from "@desktally/ui/controls/Labelled";
 import { Inline } from "@desktally/ui/layout/Layout";
 import { StyleSheet, View } from "react-native";
 import { shownError } from "../../../components/shownError";
-import type { ClassForm } from "../functions/useClassForm";
+import type { ClassForm } from "../functions/values";
 
 const ROW_OPTIONS = [null, ...ROW_WIDTHS].map((value) => ({
   value,

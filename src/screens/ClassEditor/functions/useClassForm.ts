@@ -1,80 +1,55 @@
-import { CLASS_COLOURS, isActive, type ClassFields } from "@desktally/core/entities";
 import { classForm } from "@desktally/core/forms";
-import { tidyName } from "@desktally/core/names";
-import { fitRoster, parseStudentCount } from "@desktally/core/roster";
-import { blankSeats } from "@desktally/core/seats";
+import { takenNames, tidyName } from "@desktally/core/names";
 import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useNavigation } from "@react-navigation/native";
 import { useFormik } from "formik";
 import { useState } from "react";
+import { useTypedSubjects } from "../../../components/SubjectEntry";
 import { useAttempt } from "../../../hooks/useAttempt";
 import { useClass, useClasses } from "../../../hooks/useClasses";
 import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
 import { useServices } from "../../../hooks/useServices";
 import type { Navigation, Routes } from "../../../types/routes";
 import { rosterWarnings } from "./rosterWarnings";
+import { editedFields, fieldsOf, firstValues, type ClassForm, type Values } from "./values";
 
-const USUAL_COUNT = 30;
+/** From the top of the screen down. */
+const FIELDS = ["name", "studentCount", "vacantSeats", "subjectName"] as const;
 
-interface Values extends Omit<ClassFields, "studentCount"> {
-  /** As typed. */
-  studentCount: string;
-  subjects: string[];
-  /** A subject typed but not yet added. Save takes it too. */
-  subjectName: string;
-}
+const UNSAVED = {
+  title: "Discard unsaved changes?",
+  message: "This class has changes that are not saved.",
+  cancel: "Keep editing",
+};
 
-export type ClassForm = ReturnType<typeof useFormik<Values>>;
-
-const fieldsOf = ({
-  name,
-  studentCount,
-  vacantSeats,
-  seatsPerRow,
-  colour,
-}: Values): ClassFields => ({
-  name: tidyName(name),
-  ...fitRoster({ studentCount: parseStudentCount(studentCount)!, vacantSeats }),
-  seatsPerRow,
-  colour,
-});
-
-/** Only what the teacher changed, so that Save undoes nothing that sync brought in meanwhile. */
-const editedFields = (before: ClassFields, after: ClassFields): Partial<ClassFields> => ({
-  ...(after.name !== before.name && { name: after.name }),
-  ...(after.colour !== before.colour && { colour: after.colour }),
-  ...(after.seatsPerRow !== before.seatsPerRow && { seatsPerRow: after.seatsPerRow }),
-  ...(blankSeats(after) !== blankSeats(before) && fitRoster(after)),
-});
-
-export function useClassForm({ classId, copyOf }: Routes["ClassEditor"]) {
+export function useClassForm({ purpose, classId }: Routes["ClassEditor"]) {
   const navigation = useNavigation<Navigation>();
-  const { classes, records } = useServices();
+  const { classes: actions, records } = useServices();
   const { ask, confirmLoss } = useOverlays();
   const attempt = useAttempt();
-  const editing = useClass(classId).classRoom;
-  const original = useClass(copyOf);
-  const others = useClasses().classes.filter((other) => isActive(other) && other.id !== classId);
-  const model = editing ?? original.classRoom;
-
-  const [initialValues] = useState<Values>({
-    name: editing?.name ?? "",
-    studentCount: String(model?.studentCount ?? USUAL_COUNT),
-    vacantSeats: editing?.vacantSeats ?? [],
-    seatsPerRow: model?.seatsPerRow ?? null,
-    colour: editing?.colour ?? CLASS_COLOURS[others.length % CLASS_COLOURS.length]!,
-    subjects: original.subjects.filter(isActive).map(({ name }) => name),
-    subjectName: "",
-  });
+  const readTyped = useTypedSubjects();
+  const { classes } = useClasses();
+  const from = useClass(classId);
+  const editing = purpose === "edit" ? from.classRoom : undefined;
+  const [initialValues] = useState(() => firstValues(purpose, from, classes));
+  // A new object at each Save, so that the same error is brought into view again.
+  const [firstError, setFirstError] = useState<{ field?: keyof Values }>({});
 
   async function create(values: Values) {
-    const subjects = [...values.subjects, tidyName(values.subjectName)].filter(Boolean);
-    await classes.add(fieldsOf(values), subjects);
-    leave(navigation.popToTop);
+    const { subjects, subjectName } = values;
+    function showProblem(problem: string) {
+      form.setFieldError("subjectName", problem);
+      setFirstError({ field: "subjectName" });
+    }
+    const typed = tidyName(subjectName) ? await readTyped(subjectName, subjects, showProblem) : [];
+    if (!typed) return undefined;
+    const names = [...subjects, ...typed];
+    if (purpose === "nextYear") return actions.startNextYear(classId!, fieldsOf(values), names);
+    return actions.add(fieldsOf(values), names);
   }
 
   async function update(values: Values) {
-    const fields = editedFields(fieldsOf(initialValues), fieldsOf(values));
+    const fields = editedFields(form.initialValues, values);
     const warnings = await rosterWarnings(editing!, { ...editing!, ...fields }, () =>
       records.list({ classId }),
     );
@@ -83,24 +58,49 @@ export function useClassForm({ classId, copyOf }: Routes["ClassEditor"]) {
       message: warnings.join("\n\n"),
       answers: ["Change roster"],
     };
-    if (warnings.length > 0 && !(await ask(question))) return;
-    await classes.edit(editing!.id, fields);
-    leave();
+    if (warnings.length > 0 && !(await ask(question))) return undefined;
+    await actions.edit(classId!, fields);
+    return classId;
   }
 
   const form: ClassForm = useFormik({
     initialValues,
     // An archived class holds no name against the others; restoring it checks again.
-    validationSchema: classForm(editing?.archived ? [] : others.map(({ name }) => name)),
-    onSubmit: (values) => attempt(() => (editing ? update(values) : create(values))),
+    validationSchema: classForm(
+      editing?.archived ? [] : takenNames(classes, editing?.name ?? initialValues.name),
+    ),
+    onSubmit: editing ? update : create,
   });
-  const leave = useLeaveGuard(form.dirty && (!classId || !!editing), () =>
-    confirmLoss({
-      title: "Discard unsaved changes?",
-      message: "This class has changes that are not saved.",
-      verb: "Discard",
-      cancel: "Keep editing",
-    }),
+
+  /** Resolves to the class's id if it was stored. */
+  async function store(): Promise<string | undefined> {
+    const errors = await form.validateForm();
+    setFirstError({ field: FIELDS.find((field) => errors[field]) });
+    return form.submitForm();
+  }
+
+  async function save() {
+    const savedId = await store();
+    if (savedId)
+      leave(editing ? navigation.goBack : () => navigation.popTo("Classes", { savedId }));
+  }
+
+  /** Has any unsaved edits saved or discarded. Resolves to false if the teacher goes on editing. */
+  async function settleEdits() {
+    if (!form.dirty) return true;
+    const answer = await ask({
+      ...UNSAVED,
+      answers: ["Save changes", "Discard"],
+      danger: "Discard",
+    });
+    if (!answer || (answer === "Save changes" && !(await store()))) return false;
+    form.resetForm({ values: answer === "Discard" ? form.initialValues : form.values });
+    return true;
+  }
+
+  const isDeleted = purpose === "edit" && !editing;
+  const leave = useLeaveGuard(form.dirty && !isDeleted, () =>
+    confirmLoss({ ...UNSAVED, verb: "Discard" }),
   );
-  return { form, editing, leave };
+  return { form, firstError, leave, settleEdits, save: () => attempt(save) };
 }

@@ -29,7 +29,7 @@ export function MoveForm({ record, onMoved }: { record: CheckRecord; onMoved: ()
   const attempt = useAttempt();
   const { subjects } = useClass(record.classId);
   const [to, setTo] = useState(slotOf(record));
-  const target = `${subjects.find(({ id }) => id === to.subjectId)?.name}, ${formatDay(to.date)}`;
+  const target = `${subjects.find(({ id }) => id === to.subjectId)?.label}, ${formatDay(to.date)}`;
 
   async function move(agreed?: MoveLoss): Promise<void> {
     const loss = await records.move(record, to, agreed);
