@@ -218,13 +218,13 @@ test.describe("a second phone", () => {
     await second.enterKey(token);
     await teacher.openClass("7-1", "Edit class");
     await second.openClass("7-1", "Edit class", "One more", "Save");
-    await second.sees("31 students");
+    await second.sees("31 seats");
     await second.relaunch();
     await second.token();
     await teacher.comeBack();
     await teacher.radio("red").click();
     await teacher.tap("Save");
-    await teacher.sees("31 students");
+    await teacher.sees("31 seats");
   });
 
   test("changing a record under a draft lets the teacher choose, on opening and on saving", async ({

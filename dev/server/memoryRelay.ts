@@ -4,6 +4,7 @@ import { EventEmitter } from "node:events";
 export function memoryRelay(): RelayStore & Bus {
   let rooms: Room[] = [];
   let failures: Failure[] = [];
+  const issuedUntil = new Map<string, number>();
   const bus = new EventEmitter();
   return {
     async addRoom(room) {
@@ -16,8 +17,16 @@ export function memoryRelay(): RelayStore & Bus {
     },
     findRoom: async (key, value) => rooms.find((room) => room[key] === value),
     newestRoom: async () => rooms.at(-1),
-    removeRoom: async (id) => void (rooms = rooms.filter((room) => room.id !== id)),
-    addFailure: async (failure) => void failures.push(failure),
+    async removeRoom(id) {
+      rooms = rooms.filter((room) => room.id !== id);
+    },
+    async addIssuedCode(code, expiresAt) {
+      issuedUntil.set(code, expiresAt);
+    },
+    wasIssued: async (code, now) => (issuedUntil.get(code) ?? 0) > now,
+    async addFailure(failure) {
+      failures.push(failure);
+    },
     failuresOf: async (device, address, now) =>
       failures.filter(
         (row) => (row.device === device || row.address === address) && row.expiresAt > now,

@@ -12,6 +12,8 @@ export async function tapLine(page, server) {
     frames: [],
     /** While true, data frames from the page are lost on the way. */
     lossy: false,
+    /** While true, nothing passes either way, and the relay's socket stays open. */
+    silent: false,
     cut() {
       up = false;
       for (const app of proxy.clients) app.terminate();
@@ -25,11 +27,18 @@ export async function tapLine(page, server) {
     app.on("message", (text) => {
       const frame = JSON.parse(text);
       line.frames.push(frame);
+      if (line.silent) return;
       if (!line.lossy || frame.type !== "data") void opened.then(() => relay.send(String(text)));
     });
-    relay.on("message", (text) => app.send(String(text)));
+    relay.on("message", (text) => {
+      if (!line.silent) app.send(String(text));
+    });
     // A close always follows an error.
-    app.on("error", () => {}).on("close", () => relay.close());
+    app
+      .on("error", () => {})
+      .on("close", () => {
+        if (!line.silent) relay.close();
+      });
     relay.on("error", () => {}).on("close", () => app.close());
   });
   page.on("close", () => proxy.close());

@@ -1,8 +1,10 @@
 import { createHost, type HostOptions } from "@desktally/core/pairing/host";
 import { openLink, relayAddress, type LinkEnding } from "@desktally/core/pairing/link";
 import type { ReasonOf } from "@desktally/core/pairing/messages";
+import { watchPresence } from "./presence";
 
 const PROBE_MS = 5000;
+const STORE_AGAIN_MS = 2000;
 
 /** Whether a socket to the relay opens. A proxy can pass plain requests and still refuse sockets. */
 export function canReachRelay(apiUrl: string) {
@@ -48,18 +50,28 @@ export function hostOverRelay({
     ...hosted,
     send: (peer, data) => link.send({ type: "data", peer, data }),
   });
+  const presence = watchPresence(host.setHere);
+  const storing = setInterval(host.storeCount, STORE_AGAIN_MS);
   const link = openLink({
     url: `${relayAddress(apiUrl)}?sessionId=${hosted.sessionId}`,
     expiresAt,
     hello: () => ({ type: "host", token, code, resume }),
     onReady(_, until) {
       resume = true;
+      presence.resume();
       if (closing) finish(closing);
       else onReady(until, host.key);
     },
     onData: (data, peer) => host.receive(peer, data),
-    onDrop: () => closing || onDrop(),
-    onEnd: (reason) => closing || onEnd(reason),
+    onPresence: presence.hear,
+    onDrop() {
+      presence.pause();
+      if (!closing) onDrop();
+    },
+    onEnd(reason) {
+      presence.pause();
+      if (!closing) onEnd(reason);
+    },
   });
 
   /** Ends the permission at once. Without a connection, the others hear of it when there is one again. */
@@ -69,7 +81,13 @@ export function hostOverRelay({
     link.send({ type: "end" });
   }
 
-  return { approve: host.approve, reject: host.reject, finish, hangUp: link.close };
+  function hangUp() {
+    clearInterval(storing);
+    presence.pause();
+    link.close();
+  }
+
+  return { approve: host.approve, reject: host.reject, finish, hangUp };
 }
 
 export type Hosting = ReturnType<typeof hostOverRelay>;

@@ -1,5 +1,6 @@
 import { counted, isolate } from "@desktally/core/phrases";
 import { useOverlays } from "@desktally/ui/overlays/useOverlays";
+import { isLive } from "../state/session";
 import { useAttempt } from "./useAttempt";
 import { useClass, type ShownClass, type ShownSubject } from "./useClasses";
 import { useServices } from "./useServices";
@@ -16,7 +17,7 @@ export function useArchiveAndDelete(
   entry: ShownClass | ShownSubject,
   { mayGoOn = async () => true, onGone }: Steps = {},
 ) {
-  const { classes, records } = useServices();
+  const { classes, records, session } = useServices();
   const { ask, tell, toast } = useOverlays();
   const attempt = useAttempt();
 
@@ -42,11 +43,20 @@ export function useArchiveAndDelete(
     );
   }
 
+  /** What deleting it would do to the helper session. */
+  function sessionLoss() {
+    const now = session.store.getState().session;
+    if (!now || (now.slot.classId !== id && now.slot.subjectId !== id)) return "";
+    if (now.submission) return " A helper’s count for it waits in Review, and is discarded.";
+    return isLive(now) ? " A helper session is open for it, and ends." : "";
+  }
+
   async function remove() {
+    const alsoLost = sessionLoss();
     const filter = { classId, subjectId: kind === "subject" ? id : null };
     const total = await records.count(filter);
     const withSubjects = kind === "class" ? `${counted(classSubjects.length, "subject")} and ` : "";
-    const loss = `This also deletes its ${withSubjects}${counted(total, "record")}, and cannot be undone.`;
+    const loss = `This also deletes its ${withSubjects}${counted(total, "record")}, and cannot be undone.${alsoLost}`;
     const answer = await ask({
       title: `Delete ${label}?`,
       message: archived ? loss : `${loss} Archiving keeps everything for History and Export.`,
@@ -55,9 +65,11 @@ export function useArchiveAndDelete(
     });
     if (answer === "Archive instead") await archive();
     if (answer !== "Delete") return;
-    // Sync may have brought records that the question did not count.
-    if ((await records.count(filter)) > total) return remove();
+    // Records or a count may have arrived that the question did not mention.
+    const hasGrown = (await records.count(filter)) > total;
+    if (hasGrown || (sessionLoss() && sessionLoss() !== alsoLost)) return remove();
     await classes.remove(kind, id);
+    if (alsoLost && session.store.getState().session?.submission) await session.discard();
     toast(`Deleted ${label}`);
     onGone?.();
   }

@@ -1,5 +1,5 @@
 import { newId, type Slot } from "@desktally/core/entities";
-import type { JoinRequest } from "@desktally/core/pairing/host";
+import type { HostView } from "@desktally/core/pairing/host";
 import { newCode } from "@desktally/core/pairing/invitation";
 import type { LinkEnding } from "@desktally/core/pairing/link";
 import { createStore } from "zustand";
@@ -21,11 +21,14 @@ interface Parts {
   session: Session;
 }
 
-const IDLE = {
+const IDLE: HostView & { connected: boolean; teacherKey: string | null } = {
   connected: false,
-  teacherKey: null as string | null,
-  requests: [] as JoinRequest[],
-  counting: null as JoinRequest | null,
+  teacherKey: null,
+  requests: [],
+  counting: null,
+  answered: 0,
+  limitReached: null,
+  hasUnstoredCount: false,
 };
 
 /** The live link of the helper session: who is asking, who is counting, and whether it is up. */
@@ -33,8 +36,7 @@ export function createPairing({ apiUrl, client, secrets, storage, session }: Par
   const store = createStore(() => IDLE);
   let hosting: Hosting | undefined;
   let starting: Promise<void> | null = null;
-  // The link carries on if a note of its state cannot be stored.
-  const note = (changes: Partial<HelperSession>) => void session.whileLive(changes).catch(() => {});
+  const note = session.noteWhileLive;
 
   // Sessions use an empty account of this install's own, never sync's. So they work with sync off,
   // outlast a change of cloud copy, and two devices that share one do not end each other's.
@@ -48,29 +50,33 @@ export function createPairing({ apiUrl, client, secrets, storage, session }: Par
   /** Resolves to the session's end once the relay admits it, or to the reason that it did not. */
   function connect(opening: Omit<HelperSession, "expiresAt">, token: string, expiresAt?: number) {
     let admitted = expiresAt !== undefined;
+    hosting?.hangUp();
     store.setState(IDLE);
     return new Promise<number | LinkEnding>((resolve) => {
       const { id: sessionId, code, grant, answered, submission } = opening;
       hosting = hostOverRelay({
         ...{ apiUrl, token, code, expiresAt, sessionId, grant, answered },
         submitted: submission?.seats ?? null,
-        keep: session.receive,
-        onChange({ requests, counting, answered }) {
-          store.setState({ requests, counting });
-          note({
-            answered,
-            state: counting ? "granted" : requests.length > 0 ? "awaitingApproval" : "open",
-          });
+        keep: (seats, deviceName) => session.receive(sessionId, seats, deviceName),
+        onChange(view) {
+          const before = store.getState();
+          store.setState(view);
+          if (view.answered !== before.answered) void note({ answered: view.answered });
+          if (view.counting && !before.counting) void note({ state: "granted" });
         },
         onReady(until, teacherKey) {
           store.setState({ connected: true, teacherKey });
-          if (admitted) note({ expiresAt: until });
+          if (admitted) void note({ expiresAt: until });
           admitted = true;
           resolve(until);
         },
         onDrop: () => store.setState({ connected: false }),
         onEnd(reason) {
-          if (admitted) note({ state: reason === "expired" ? "expired" : "cancelled" });
+          if (admitted)
+            void note({
+              state: reason === "expired" ? "expired" : "cancelled",
+              endedUnnoticed: true,
+            });
           resolve(reason);
         },
       });
@@ -78,6 +84,7 @@ export function createPairing({ apiUrl, client, secrets, storage, session }: Par
   }
 
   async function open(slot: Slot) {
+    if (store.getState().hasUnstoredCount) throw new Error("The last count is not stored yet.");
     const grant = await storage.read((db) => grantFor(db, slot));
     let token = (await storedToken()) ?? (await freshToken());
     for (let tries = 0; tries < OPENING_TRIES; tries++) {
@@ -104,10 +111,16 @@ export function createPairing({ apiUrl, client, secrets, storage, session }: Par
       hosting?.finish(now.state === "cancelled" ? "cancelled" : "closed");
   }
 
+  function endIfDeleted() {
+    const now = session.store.getState().session;
+    const { subjects } = storage.lists.getState();
+    if (now && !subjects.some(({ id }) => id === now.slot.subjectId)) void session.cancel();
+  }
+
   /** Even a session that has ended is taken up, since the relay may not have heard that it did. */
   async function takeUp(left: HelperSession) {
     const token = await storedToken();
-    if (!token) return note({ state: "cancelled" });
+    if (!token) return note({ state: "cancelled", endedUnnoticed: true });
     void connect(left, token, left.expiresAt);
     closeIfOver(left);
   }
@@ -115,13 +128,18 @@ export function createPairing({ apiUrl, client, secrets, storage, session }: Par
   return {
     store,
     isReachable: () => canReachRelay(apiUrl),
-    start: (slot: Slot) =>
-      (starting ??= open(slot)
-        .catch((error: unknown) => {
-          hosting?.finish("cancelled");
-          throw error;
-        })
-        .finally(() => (starting = null))),
+    async start(slot: Slot) {
+      if (starting) return starting;
+      starting = open(slot);
+      try {
+        await starting;
+      } catch (error) {
+        if (!store.getState().hasUnstoredCount) hosting?.finish("cancelled");
+        throw error;
+      } finally {
+        starting = null;
+      }
+    },
     approve: (id: string) => hosting?.approve(id),
     reject: (id: string) => hosting?.reject(id),
 
@@ -132,8 +150,10 @@ export function createPairing({ apiUrl, client, secrets, storage, session }: Par
       const unsubscribe = session.store.subscribe(({ session: now }, { session: before }) => {
         if (now && now.state !== before?.state) closeIfOver(now);
       });
+      const stopWatchingLists = storage.lists.subscribe(endIfDeleted);
       return () => {
         unsubscribe();
+        stopWatchingLists();
         hosting?.hangUp();
       };
     },

@@ -17,7 +17,8 @@ export type Routes = {
   ClassDetail: { classId: string };
   StillOwed: { classId: string };
   Check: Slot;
-  HelperSession: Slot;
+  /** `subjectId` is given if the teacher chose one. */
+  HelperSession: Omit<Slot, "subjectId"> & Partial<Slot>;
   Review: undefined;
   /** `month` is any day in it. */
   History: { classId: string; month: Day };

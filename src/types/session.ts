@@ -17,6 +17,7 @@ export interface HelperSession {
   code: string;
   slot: Slot;
   grant: Grant;
+  /** Who is asking or counting now is the link's to say. "granted" is only that somebody was approved. */
   state:
     | "open"
     | "awaitingApproval"
@@ -30,6 +31,8 @@ export interface HelperSession {
   expiresAt: number;
   /** How many commitments have been answered. */
   answered: number;
+  /** It ended with no count and without the teacher, who has yet to dismiss that news. */
+  endedUnnoticed?: boolean;
   /** Held from its arrival until Confirm or Discard. */
   submission: Submission | null;
 }

@@ -15,7 +15,6 @@ export function LinkStatus() {
     <Inline spread>
       <StayAwake />
       <Text
-        aria-live="polite"
         kind="label"
         tone={connected ? "muted" : "warning"}
         numberOfLines={1}

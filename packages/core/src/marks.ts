@@ -10,9 +10,9 @@ export interface SeatMark {
 
 export function marksOf(seats: Seats): SeatMark[] {
   const marks: SeatMark[] = [];
-  seatStates(seats).forEach(
-    (status, index) => status !== "vacant" && marks.push({ seat: index + 1, status }),
-  );
+  for (const [index, status] of seatStates(seats).entries()) {
+    if (status !== "vacant") marks.push({ seat: index + 1, status });
+  }
   return marks;
 }
 

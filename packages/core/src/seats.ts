@@ -79,7 +79,7 @@ export function reseat(seats: Seats, roster: Roster) {
   );
   const dropped = before
     .map((state, index) => ({ seat: index + 1, state }))
-    .filter(({ state }) => state !== "vacant" && state !== "notSubmitted")
+    .filter(({ state }) => isMark(state))
     .filter(({ seat }) => !isOccupied(after, seat));
   return { seats: after, dropped };
 }
@@ -89,3 +89,23 @@ export const differingSeats = (a: Seats, b: Seats) =>
 
 export const mostSeats = (records: readonly { seats: Seats }[]) =>
   records.reduce((most, { seats }) => Math.max(most, seats.length), 0);
+
+const isMark = (state: SeatState) => state !== "vacant" && state !== "notSubmitted";
+
+/** Each seat from `count` where `takesCount` says so, and otherwise from `saved`. */
+function mixSeats(count: Seats, saved: Seats, takesCount: (seat: number) => boolean): Seats {
+  const taken = seatNumbers(count.length).filter(takesCount);
+  const seats = seatNumbers(Math.max(saved.length, ...taken));
+  return packSeats(seats.map((seat) => stateAt(taken.includes(seat) ? count : saved, seat)));
+}
+
+/** A count on the roster of a record that was saved after the count began. No mark of either is dropped. */
+export const onSavedRoster = (count: Seats, saved: Seats) =>
+  mixSeats(
+    count,
+    saved,
+    (seat) => isMark(stateAt(count, seat)) || (isOccupied(count, seat) && isOccupied(saved, seat)),
+  );
+
+export const fillBlanks = (count: Seats, saved: Seats) =>
+  mixSeats(count, saved, (seat) => isMark(stateAt(count, seat)));

@@ -219,6 +219,29 @@ test("the teacher answers 30 commitments, and a repeated one alike", () => {
   expect(guestOf(teacher, {}, "late").state).toEqual({ phase: "ended", reason: "full" });
 });
 
+test("one device gets five of the handshakes, and the teacher is told of either limit", () => {
+  const teacher = teacherWith({ answered: 23 });
+  const phases = seatNumbers(8).map(() => guestOf(teacher).state.phase);
+  expect(phases).toEqual([...Array(5).fill("waiting"), ...Array(3).fill("ended")]);
+  expect([guestOf(teacher, {}, "second").state.phase, teacher.view.limitReached]).toEqual([
+    "waiting",
+    "device",
+  ]);
+  guestOf(teacher, {}, "third");
+  expect(teacher.view.limitReached).toBe("session");
+});
+
+test("requests keep the order in which they came", () => {
+  const teacher = teacherWith();
+  for (const deviceName of ["A", "B", "A", "C"]) guestOf(teacher, { deviceName }, deviceName);
+  expect(teacher.view.requests.map(({ deviceName }) => deviceName)).toEqual(["B", "A", "C"]);
+});
+
+test("a key pair's public key is the library's own", () => {
+  const { key, secretKey } = newKeyPair();
+  expect(key).toBe(base64.encode(x25519.getPublicKey(secretKey)));
+});
+
 test("malformed packets change nothing on either side", () => {
   const teacher = teacherWith();
   const helper = guestOf(teacher);

@@ -52,7 +52,7 @@ export interface Room {
   expiresAt: number;
 }
 
-/** One wrong code. The device id and the address are digests. */
+/** One wrong code. The device id and the address are SHA-256 digests. An empty address is not counted. */
 export interface Failure {
   device: string;
   address: string;
@@ -65,6 +65,9 @@ export interface RelayStore {
   findRoom(key: "id" | "accountId" | "code", value: string): Promise<Room | undefined>;
   newestRoom(): Promise<Room | undefined>;
   removeRoom(id: string): Promise<void>;
+  /** Remembers a room's code beyond the room's own life. */
+  addIssuedCode(code: string, expiresAt: number): Promise<void>;
+  wasIssued(code: string, now: number): Promise<boolean>;
   addFailure(failure: Failure): Promise<void>;
   /** Those of either the device or the address that have not expired. */
   failuresOf(device: string, address: string, now: number): Promise<Failure[]>;
@@ -87,6 +90,7 @@ export interface Bus {
 
 /** What the server is handed. A store only keeps things; every rule is outside it. */
 export interface Store extends SyncStore, RelayStore, Bus {
+  /** Rejects unless it can both answer queries and deliver to its subscribers. */
   ping(): Promise<void>;
   close(): Promise<void>;
 }

@@ -14,7 +14,12 @@ async function dial(url, hello, sessionId) {
   const line = {
     closed: once(socket, "close").then(([code]) => code),
     send: (frame) => socket.send(typeof frame === "string" ? frame : JSON.stringify(frame)),
-    next: async () => JSON.parse((await frames.next()).value[0]),
+    socket,
+    /** The next frame that is `wanted`. Reports of presence come all the time, so others skip them. */
+    async next(wanted = ({ type }) => type !== "presence") {
+      const frame = JSON.parse((await frames.next()).value[0]);
+      return wanted(frame) ? frame : line.next(wanted);
+    },
   };
   await once(socket, "open");
   if (hello) line.send(hello);
@@ -113,7 +118,35 @@ onBothStores((postgres) => {
     expect(helper.answer.msLeft).toBeCloseTo(60_000, -4);
     server.advance(60_000);
     expect([await teacher.next(), await helper.next()]).toEqual([bye("expired"), bye("expired")]);
-    expect(await outcome(enter())).toBe("wrongCode");
+    expect(await outcome(enter())).toBe("closed");
+  });
+
+  test("the code of a session that has ended costs no attempt", async () => {
+    await host({ code: "222222" });
+    for (let attempt = 0; attempt < 6; attempt++) expect(await outcome(enter())).toBe("closed");
+    expect(await outcome(enter({ code: "222222" }))).toBe("ready");
+  });
+
+  test("one device that keeps trying, through many sessions, does not shut out its school", async () => {
+    for (let guess = 0; guess < 150; guess++) {
+      server.advance(1);
+      if (guess % 6 === 0) await host();
+      await enter({ code: "000000" });
+    }
+    expect([await outcome(enter()), await outcome(enter({ deviceId: "other" }))]).toEqual([
+      "refused",
+      "ready",
+    ]);
+  });
+
+  test("the teacher hears that a helper is there though it never pings, and when it has gone", async () => {
+    const helper = await enter();
+    const peer = await exchange(helper);
+    const presence = () => teacher.next(({ type }) => type === "presence");
+    for (let beat = 0; beat < (postgres ? 1 : 5); beat++)
+      expect(await presence()).toMatchObject({ peer, here: true });
+    helper.socket.terminate();
+    expect(await presence()).toMatchObject({ peer, here: false });
   });
 
   test("a malformed, oversized or forbidden frame ends only its own socket", async () => {

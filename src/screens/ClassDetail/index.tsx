@@ -69,7 +69,9 @@ export function ClassDetail({ navigation, route }: RouteProps<"ClassDetail">) {
                 look="dashed"
                 icon="qr-code-outline"
                 label="Helper session"
-                onPress={() => navigation.navigate("HelperSession", slot)}
+                onPress={() =>
+                  navigation.navigate("HelperSession", { ...slot, subjectId: chosenId })
+                }
               />
             )}
           </Inline>

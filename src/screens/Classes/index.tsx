@@ -15,7 +15,7 @@ import { ReorderList } from "../../components/ReorderList";
 import { LoadingOrFailed } from "../../components/LoadingOrFailed";
 import { RestoreBanner } from "../../components/RestoreBanner";
 import { useClasses } from "../../hooks/useClasses";
-import { useServices, useToday } from "../../hooks/useServices";
+import { useHelperSession, useServices, useToday } from "../../hooks/useServices";
 import type { RouteProps } from "../../types/routes";
 import { ClassCard } from "./components/ClassCard";
 import { SessionNews } from "./components/SessionNews";
@@ -28,6 +28,7 @@ export function Classes({ navigation, route }: RouteProps<"Classes">) {
   const today = useToday();
   const { sheet } = useOverlays();
   const { sync, pairing } = useServices();
+  const session = useHelperSession();
   const askForKey = useRecoveryKeySheet();
   const all = useClasses();
   const records = useRecentRecords(today);
@@ -77,7 +78,7 @@ export function Classes({ navigation, route }: RouteProps<"Classes">) {
           <SyncNotices sync={sync} />
         </>
       )}
-      {pairing && <SessionNews pairing={pairing} />}
+      {pairing && session && <SessionNews pairing={pairing} session={session} />}
       <UnfinishedChecks />
       {classes.length === 0 ? (
         <Empty

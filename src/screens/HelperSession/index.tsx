@@ -13,7 +13,7 @@ export function HelperSession({ navigation, route }: RouteProps<"HelperSession">
   const { pairing } = useServices();
   const session = useHelperSession();
   // A session that had ended before this screen opened is no news.
-  const [bygone] = useState(session && !isLive(session) ? session.id : null);
+  const [endedEarlierId] = useState(session && !isLive(session) ? session.id : null);
   const header = <Header title="Helper session" onBack={navigation.goBack} />;
 
   if (session?.submission) {
@@ -31,9 +31,10 @@ export function HelperSession({ navigation, route }: RouteProps<"HelperSession">
     );
   }
   if (pairing && session && isLive(session))
-    return <LiveSession pairing={pairing} session={session} />;
-  const ended = session && session.id !== bygone ? session : null;
-  return (
-    <SessionSetup header={header} initial={ended?.slot ?? route.params} ended={ended?.state} />
-  );
+    return (
+      <LiveSession pairing={pairing} session={session} openedFromClassId={route.params.classId} />
+    );
+  const ended = session && session.id !== endedEarlierId ? session : null;
+  const wanted = ended?.slot.classId === route.params.classId ? ended.slot : route.params;
+  return <SessionSetup header={header} wanted={wanted} ended={ended} />;
 }

@@ -1,4 +1,4 @@
-import { dotted } from "@desktally/core/phrases";
+import { titleOf } from "@desktally/core/phrases";
 import { Button } from "@desktally/ui/controls/Button";
 import { Empty } from "@desktally/ui/display/Empty";
 import { Header } from "@desktally/ui/layout/Header";
@@ -7,6 +7,7 @@ import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useState } from "react";
 import { LoadingOrFailed } from "../../components/LoadingOrFailed";
 import { useRecords } from "../../hooks/queries";
+import { useArchivedCaption } from "../../hooks/useArchivedCaption";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useSlotDetails } from "../../hooks/useClasses";
 import { useServices } from "../../hooks/useServices";
@@ -22,8 +23,12 @@ export function Review({ navigation }: RouteProps<"Review">) {
   const details = useSlotDetails(slot);
   const existing = useRecords({ ...slot, range: { start: slot.date, end: slot.date } });
 
+  const saved = existing.data?.[0]?.seats ?? null;
+  useArchivedCaption(details?.classRoom);
+
   async function discard() {
-    const message = "No record is saved, and the helper cannot submit again.";
+    const outcome = saved ? "The saved record stays as it is" : "No record is saved";
+    const message = `${outcome}, and the helper cannot submit again.`;
     if (
       !(await confirmLoss({
         title: "Discard this count?",
@@ -34,7 +39,7 @@ export function Review({ navigation }: RouteProps<"Review">) {
       return;
     await session.discard();
     toast("Count discarded");
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
   const discardButton = (
     <Button
@@ -52,7 +57,7 @@ export function Review({ navigation }: RouteProps<"Review">) {
         details={details}
         date={slot.date}
         submission={submission}
-        savedAtFirst={existing.data[0]?.seats ?? null}
+        saved={saved}
         discardButton={discardButton}
       />
     );
@@ -67,7 +72,7 @@ export function Review({ navigation }: RouteProps<"Review">) {
       ) : (
         <Empty
           icon="trash-outline"
-          title={`${dotted(grant.className, grant.subject)} has been deleted`}
+          title={`${titleOf(grant.className, grant.subject)} has been deleted`}
           line="The helper’s count has no class and subject to be saved under."
         />
       )}

@@ -1,6 +1,6 @@
 import { formatDay } from "@desktally/core/days";
 import type { Grant } from "@desktally/core/pairing/messages";
-import { countExceptions, describeScore, dotted } from "@desktally/core/phrases";
+import { countExceptions, describeScore, dotted, titleOf } from "@desktally/core/phrases";
 import { blankSeats } from "@desktally/core/seats";
 import { tally } from "@desktally/core/tally";
 import { Button } from "@desktally/ui/controls/Button";
@@ -57,7 +57,7 @@ export function Count({ grant }: { grant: Grant }) {
     <Screen
       header={
         <Header
-          title={dotted(grant.className, grant.subject)}
+          title={titleOf(grant.className, grant.subject)}
           subtitle={formatDay(grant.date)}
           onBack={leave}
           right={<MarkingCounter marking={marking} />}

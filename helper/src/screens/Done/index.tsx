@@ -1,11 +1,13 @@
 import type { GuestState } from "@desktally/core/pairing/guest";
-import { describeScore, dotted } from "@desktally/core/phrases";
+import { describeScore, titleOf } from "@desktally/core/phrases";
 import { Button } from "@desktally/ui/controls/Button";
 import { Empty } from "@desktally/ui/display/Empty";
 import { Header } from "@desktally/ui/layout/Header";
 import { Screen } from "@desktally/ui/layout/Screen";
+import { OverlayScope } from "@desktally/ui/overlays/OverlayScope";
 import { LinkStatus } from "../../components/LinkStatus";
 import { useSession } from "../../hooks/useSession";
+import { DisconnectEarly } from "./components/DisconnectEarly";
 
 /** Says "Submitted" only once the teacher's app has stored the count. */
 export function Done({ phase, grant, seats }: Extract<GuestState, { seats: string }>) {
@@ -13,10 +15,17 @@ export function Done({ phase, grant, seats }: Extract<GuestState, { seats: strin
   return (
     <Screen
       header={
-        <Header title={dotted(grant.className, grant.subject)} subtitle={describeScore(seats)} />
+        <Header title={titleOf(grant.className, grant.subject)} subtitle={describeScore(seats)} />
       }
       footer={
-        <Button look={phase === "done" ? "filled" : "dashed"} label="Disconnect" onPress={leave} />
+        phase === "done" ? (
+          <Button label="Disconnect" onPress={leave} />
+        ) : (
+          // Its question goes as soon as the count has arrived.
+          <OverlayScope>
+            <DisconnectEarly />
+          </OverlayScope>
+        )
       }
     >
       {phase === "done" ? (

@@ -9,7 +9,12 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useSession, useSessionState } from "../../hooks/useSession";
 import { Scanner } from "./components/Scanner";
+import { Steps } from "./components/Steps";
 import { ENDINGS } from "./functions/endings";
+
+const KEPT = "Your marks are kept. Join the same session again to finish.";
+const SENT = `${ENDINGS.unanswered} If it did not, you can join again.`;
+const GOOD_NEWS = { tone: "primary", icon: "checkmark-circle-outline" } as const;
 
 export function Join() {
   const { join } = useSession();
@@ -28,17 +33,14 @@ export function Join() {
       header={<Header brand title="DeskTally Helper" subtitle="Count homework for your teacher" />}
       footer={<Button label="Join" busy={step.phase === "joining"} onPress={joinByCode} />}
     >
-      {ending && <Banner text={ENDINGS[ending]} />}
-      {kept && (
-        <Banner
-          tone="primary"
-          icon="create-outline"
-          text="Your marks are kept. Join the same session again to finish."
-        />
+      {ending && <Banner text={ENDINGS[ending]} {...(ending === "arrivedEarlier" && GOOD_NEWS)} />}
+      {kept.length > 0 && (
+        <Banner tone="primary" icon="create-outline" text={kept.at(-1)?.sent ? SENT : KEPT} />
       )}
       <Field
         label="Pairing code"
         note="On your teacher’s screen"
+        placeholder="••• •••"
         inputMode="numeric"
         maxFontSizeMultiplier={1.5}
         value={typed}
@@ -48,6 +50,7 @@ export function Join() {
         style={styles.code}
       />
       <Scanner onScan={join} />
+      <Steps />
     </Screen>
   );
 }

@@ -6,6 +6,10 @@ import { readTagged, type Tagged } from "./tagged";
 
 export const SESSION_MS = 10 * 60_000;
 export const MAX_WRONG_CODES = 5;
+/** How often the apps ping the relay, and the relay tells the teacher who is there. */
+export const HEARTBEAT_MS = 3000;
+/** A phone that changes network leaves a socket that looks open. Silence gives it away. */
+export const MISSED_HEARTBEATS = 3;
 /** 4 KiB in base64. */
 export const MAX_DATA_LENGTH = 5464;
 
@@ -49,4 +53,5 @@ export type RelayFrame =
   | { type: "data"; data: string; peer?: string }
   | { type: "pong" }
   | { type: "teacherBack" }
+  | { type: "presence"; peer: string; here: boolean }
   | { type: "bye"; reason: ByeReason };

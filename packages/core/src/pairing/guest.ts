@@ -11,7 +11,14 @@ import {
 import type { Grant, Message, ReasonOf } from "./messages";
 import { readPacket, writePacket, type Packet } from "./packets";
 
-export type GuestEnding = ReasonOf<"reject"> | ReasonOf<"close"> | "unknown" | "full" | "wrongKey";
+export type GuestEnding =
+  | ReasonOf<"reject">
+  | ReasonOf<"close">
+  | "unknown"
+  | "full"
+  | "wrongKey"
+  /** The count that this device sent before it joined again is the one that the teacher holds. */
+  | "arrivedEarlier";
 
 export type GuestState =
   | { phase: "waiting"; safetyCode: string | null }
@@ -38,7 +45,10 @@ export function createGuest({ sessionId, deviceName, teacherKey, send, onChange 
   let state: GuestState = { phase: "waiting", safetyCode: null };
 
   const post = (packet: Packet) => send(writePacket(packet));
-  const become = (next: GuestState) => onChange((state = next));
+  function become(next: GuestState) {
+    state = next;
+    onChange(next);
+  }
   const end = (reason: GuestEnding) => become({ phase: "ended", reason });
 
   /** Sends whatever is unanswered, encrypted anew. `afterBreak` also asks whether an approval still stands. */
@@ -72,6 +82,7 @@ export function createGuest({ sessionId, deviceName, teacherKey, send, onChange 
   function hear({ type, payload }: Message) {
     const arrived = type === "ack" || (type === "reject" && payload.same);
     if (arrived && state.phase === "submitting") become({ ...state, phase: "done" });
+    else if (arrived && type === "reject") end("arrivedEarlier");
     else if (type === "grant" && state.phase === "waiting")
       become({ phase: "counting", grant: payload });
     else if (type === "reject" || type === "close") end(payload.reason);

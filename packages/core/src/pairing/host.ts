@@ -7,20 +7,29 @@ import { readPacket, writePacket, type Packet } from "./packets";
 
 /** So that nobody can try handshakes until two safety codes happen to match. */
 const MAX_COMMITMENTS = 30;
+/** So that one device cannot use them all up. */
+const MAX_COMMITMENTS_OF_A_DEVICE = 5;
 const MAX_DEVICE_NAME = 40;
 
 export interface JoinRequest {
   id: string;
   deviceName: string;
   safetyCode: string;
+  /** A phone that has `gone` may come back as it was. One that has `left` must ask again. */
+  presence: "here" | "gone" | "left";
 }
 
 export interface HostView {
+  /** In the order that they came. */
   requests: JoinRequest[];
-  /** The helper that holds the permission. */
+  /** The helper that was given the permission. */
   counting: JoinRequest | null;
   /** How many commitments the session has answered. */
   answered: number;
+  /** Whose share of those is used up. */
+  limitReached: "device" | "session" | null;
+  /** A count has arrived that could not be stored. */
+  hasUnstoredCount: boolean;
 }
 
 export interface HostOptions {
@@ -58,12 +67,20 @@ export function createHost({
   const nonces = new Map<string, string>();
   /** Each peer's latest handshake. */
   const joiners = new Map<string, Joiner>();
+  const answeredTo = new Map<string, number>();
+  let isDeviceTurnedAway = false;
+  /** The count that has arrived, until it is stored. */
+  let arrived: { seats: Seats; from: Joiner } | null = null;
+  let submitter: Joiner | null = null;
   let storing = false;
+  let hasUnstoredCount = false;
   let closed = false;
 
   const post = (peer: string, packet: Packet) => send(peer, writePacket(packet));
-  const say = ({ peer, channel }: Joiner, message: Message) =>
-    void (channel && post(peer, { type: "message", sealed: channel.seal(message) }));
+  function say({ peer, channel }: Joiner, message: Message) {
+    if (channel) post(peer, { type: "message", sealed: channel.seal(message) });
+  }
+  const hasLeft = ({ request }: Joiner) => request?.presence === "left";
   const refuse = (joiner: Joiner, reason: ReasonOf<"reject">, same?: boolean) =>
     say(joiner, { type: "reject", payload: { reason, same } });
 
@@ -72,8 +89,11 @@ export function createHost({
       [...joiners.values()].flatMap(({ request, decision }) =>
         request && decision === wanted ? request : [],
       );
+    const deviceLimit = isDeviceTurnedAway ? "device" : null;
     onChange({
       requests: withDecision(undefined),
+      limitReached: answered >= MAX_COMMITMENTS ? "session" : deviceLimit,
+      hasUnstoredCount,
       counting: withDecision("approved")[0] ?? null,
       answered,
     });
@@ -82,8 +102,14 @@ export function createHost({
   function answerCommitment(peer: string, commitment: string) {
     let nonce = nonces.get(commitment);
     if (!nonce) {
-      if (answered >= MAX_COMMITMENTS) return post(peer, { type: "full" });
+      const earlier = answeredTo.get(peer) ?? 0;
+      if (answered >= MAX_COMMITMENTS || earlier >= MAX_COMMITMENTS_OF_A_DEVICE) {
+        isDeviceTurnedAway = true;
+        report();
+        return post(peer, { type: "full" });
+      }
       answered++;
+      answeredTo.set(peer, earlier + 1);
       nonce = newNonce();
       nonces.set(commitment, nonce);
       joiners.set(peer, { id: commitment, peer, nonce });
@@ -100,36 +126,63 @@ export function createHost({
   }
 
   function answerJoin(joiner: Joiner, name: string) {
-    if (submitted && joiner.decision !== "approved") return refuse(joiner, "already submitted");
+    if (hasLeft(joiner)) return refuse(joiner, "rejected");
+    if (submitted && joiner.decision !== "approved")
+      return refuse(joiner, "already submitted", submitter?.peer === joiner.peer || undefined);
     if (joiner.request) return tellDecision(joiner);
     const deviceName = tidyName(name.slice(0, MAX_DEVICE_NAME)) || "Unnamed device";
-    joiner.request = { id: joiner.id, deviceName, safetyCode: joiner.channel!.safetyCode };
+    joiner.request = {
+      id: joiner.id,
+      deviceName,
+      safetyCode: joiner.channel!.safetyCode,
+      presence: "here",
+    };
+    // A map keeps its keys in the order that they were added.
+    joiners.delete(joiner.peer);
+    joiners.set(joiner.peer, joiner);
     report();
   }
 
-  async function answerSubmit(joiner: Joiner, marks: SeatMark[]) {
-    if (joiner.decision !== "approved") return refuse(joiner, "not approved");
+  function setPresence(peer: string, presence: JoinRequest["presence"]) {
+    const joiner = joiners.get(peer);
+    if (!joiner?.request || hasLeft(joiner) || joiner.request.presence === presence) return;
+    joiner.request = { ...joiner.request, presence };
+    report();
+  }
+
+  function answerSubmit(joiner: Joiner, marks: SeatMark[]) {
+    if (joiner.decision !== "approved" || hasLeft(joiner)) return refuse(joiner, "not approved");
     const seats = marksProblem(grant, marks) ? null : seatsFromMarks(grant.studentCount, marks);
     if (submitted) return refuse(joiner, "already submitted", seats === submitted);
     if (!seats) return refuse(joiner, "invalid marks");
-    if (storing) return;
+    arrived ??= { seats, from: joiner };
+    void storeCount();
+  }
+
+  async function storeCount() {
+    if (!arrived || storing) return;
+    const { seats, from } = arrived;
     storing = true;
     try {
-      await keep(seats, joiner.request!.deviceName);
+      await keep(seats, from.request!.deviceName);
       submitted = seats;
-      say(joiner, { type: "ack", payload: {} });
+      submitter = from;
+      arrived = null;
+      hasUnstoredCount = false;
+      say(from, { type: "ack", payload: {} });
     } catch {
-      // Left unanswered, the helper sends its count again.
-    } finally {
-      storing = false;
+      hasUnstoredCount = true;
     }
+    storing = false;
+    report();
   }
 
   function decide(id: string, decision: "approved" | "rejected") {
     const asking = [...joiners.values()].filter(
       (joiner) => joiner.request && joiner.decision !== "rejected",
     );
-    if (submitted || storing || !asking.some((joiner) => joiner.id === id)) return;
+    if (submitted || arrived || !asking.some((joiner) => joiner.id === id && !hasLeft(joiner)))
+      return;
     for (const joiner of asking) {
       if (joiner.id !== id && decision === "rejected") continue;
       joiner.decision = joiner.id === id ? decision : "rejected";
@@ -144,8 +197,19 @@ export function createHost({
     approve: (id: string) => decide(id, "approved"),
     reject: (id: string) => decide(id, "rejected"),
 
+    setHere: (peer: string, here: boolean) => setPresence(peer, here ? "here" : "gone"),
+    /** Tries again to store a count that could not be stored, even after the session's end. */
+    storeCount,
+
     close(reason: ReasonOf<"close">) {
       closed = true;
+      if (reason === "cancelled") {
+        arrived = null;
+        hasUnstoredCount = false;
+        report();
+      }
+      // The first one may have been lost.
+      if (submitter) say(submitter, { type: "ack", payload: {} });
       for (const joiner of joiners.values()) say(joiner, { type: "close", payload: { reason } });
     },
 
@@ -167,11 +231,8 @@ export function createHost({
 
       const message = joiner.channel?.open(packet.sealed);
       if (message?.type === "join") answerJoin(joiner, message.payload.deviceName);
-      if (message?.type === "submit") void answerSubmit(joiner, message.payload.marks);
-      if (message?.type === "close") {
-        joiner.decision = "rejected";
-        report();
-      }
+      if (message?.type === "submit") answerSubmit(joiner, message.payload.marks);
+      if (message?.type === "close") setPresence(peer, "left");
     },
   };
 }

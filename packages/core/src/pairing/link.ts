@@ -1,9 +1,12 @@
-import type { ClientFrame, ByeReason, RelayFrame } from "./frames";
+import {
+  HEARTBEAT_MS,
+  MISSED_HEARTBEATS,
+  type ByeReason,
+  type ClientFrame,
+  type RelayFrame,
+} from "./frames";
 
 const RECONNECT_MS = 1000;
-const PING_MS = 3000;
-/** A phone that changes network leaves a socket that looks open. Silence gives it away. */
-const MISSED_PINGS = 3;
 
 export const relayAddress = (apiUrl: string) => `${apiUrl.replace(/^http/, "ws")}/relay`;
 
@@ -18,6 +21,7 @@ interface LinkOptions {
   onReady(ready: Extract<RelayFrame, { type: "ready" }>, expiresAt: number): void;
   onData(data: string, peer: string): void;
   onTeacherBack?(): void;
+  onPresence?(peer: string, here: boolean): void;
   onDrop(): void;
   onEnd(reason: LinkEnding): void;
 }
@@ -30,6 +34,7 @@ export function openLink({
   onReady,
   onData,
   onTeacherBack,
+  onPresence,
   onDrop,
   onEnd,
 }: LinkOptions) {
@@ -74,6 +79,7 @@ export function openLink({
     missed = 0;
     if (frame.type === "data") onData(frame.data, frame.peer ?? "");
     if (frame.type === "teacherBack") onTeacherBack?.();
+    if (frame.type === "presence") onPresence?.(frame.peer, frame.here);
     if (frame.type === "bye") end(frame.reason);
     if (frame.type === "ready") {
       ready = true;
@@ -95,8 +101,8 @@ export function openLink({
   connect();
   const heartbeat = setInterval(() => {
     missed++;
-    if (missed >= MISSED_PINGS) drop();
+    if (missed >= MISSED_HEARTBEATS) drop();
     else send({ type: "ping" });
-  }, PING_MS);
+  }, HEARTBEAT_MS);
   return { send, close };
 }

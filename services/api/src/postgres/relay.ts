@@ -1,7 +1,7 @@
 import { and, desc, eq, gt, lte, or } from "drizzle-orm";
 import type { RelayStore } from "../store";
 import type { Connection } from "./connection";
-import { failures, rooms } from "./schema";
+import { failures, issuedCodes, rooms } from "./schema";
 
 export const postgresRelay = ({ db }: Connection): RelayStore => ({
   addRoom: async (room) =>
@@ -15,6 +15,19 @@ export const postgresRelay = ({ db }: Connection): RelayStore => ({
   async removeRoom(id) {
     await db.delete(rooms).where(eq(rooms.id, id));
   },
+
+  async addIssuedCode(code, expiresAt) {
+    await db
+      .insert(issuedCodes)
+      .values({ code, expiresAt })
+      .onConflictDoUpdate({ target: issuedCodes.code, set: { expiresAt } });
+  },
+
+  wasIssued: async (code, now) =>
+    (await db.$count(
+      issuedCodes,
+      and(eq(issuedCodes.code, code), gt(issuedCodes.expiresAt, now)),
+    )) > 0,
 
   async addFailure(failure) {
     await db.insert(failures).values(failure);
@@ -32,6 +45,7 @@ export const postgresRelay = ({ db }: Connection): RelayStore => ({
       ),
 
   async removeExpired(now) {
-    for (const table of [rooms, failures]) await db.delete(table).where(lte(table.expiresAt, now));
+    for (const table of [rooms, failures, issuedCodes])
+      await db.delete(table).where(lte(table.expiresAt, now));
   },
 });

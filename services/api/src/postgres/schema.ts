@@ -60,3 +60,8 @@ export const failures = pgTable(
     index("failures_by_address").on(table.address),
   ],
 );
+
+export const issuedCodes = pgTable("issued_codes", {
+  code: text("code").primaryKey(),
+  expiresAt: milliseconds("expires_at"),
+});

@@ -6,12 +6,14 @@ import {
   type ByeReason,
 } from "@desktally/core/pairing/frames";
 import { isId } from "@desktally/core/text-schemas";
-import { Mutex } from "async-mutex";
 import { createHmac, randomUUID } from "node:crypto";
 import type { ServerOptions } from "../options";
 import type { Room } from "../store";
+import { createTurns } from "../turns";
 
 const MAX_ADDRESS_FAILURES = 100;
+/** For this long, typing the code of a session that has ended is no wrong code. */
+const CODE_MEMORY_MS = 24 * 3_600_000;
 export const TEACHER = "teacher";
 
 export interface Member {
@@ -40,7 +42,7 @@ const helperIn = (room: Room, peer: string) => ({
 /** Decides who gets into which room. */
 export function createAdmission({ store, now }: ServerOptions) {
   const live = (room: Room | undefined) => (room && room.expiresAt > now() ? room : undefined);
-  const turns = new Map<string, Mutex>();
+  const inTurn = createTurns();
 
   async function closeRoom(id: string) {
     await store.removeRoom(id);
@@ -61,7 +63,9 @@ export function createAdmission({ store, now }: ServerOptions) {
     const previous = await store.findRoom("accountId", accountId);
     if (previous) await closeRoom(previous.id);
     const room = { id, accountId, code, secret: randomUUID(), expiresAt: now() + SESSION_MS };
-    return (await store.addRoom(room)) ? { room, peer: TEACHER } : "codeTaken";
+    if (!(await store.addRoom(room))) return "codeTaken";
+    await store.addIssuedCode(code, now() + CODE_MEMORY_MS);
+    return { room, peer: TEACHER };
   }
 
   async function enter(
@@ -72,33 +76,34 @@ export function createAdmission({ store, now }: ServerOptions) {
     const failures = await store.failuresOf(device, address, now());
     const fromAddress = failures.filter((failure) => failure.address === address);
     if (!sessionId && fromAddress.length >= MAX_ADDRESS_FAILURES) return "tooManyCodes";
+    const fromDevice = failures.filter((failure) => failure.device === device);
     // Failures last as long as rooms, so one that expires later came after the room opened.
     const refuses = (room: Room) =>
-      failures.filter((failure) => failure.device === device && failure.expiresAt >= room.expiresAt)
-        .length >= MAX_WRONG_CODES;
+      fromDevice.filter((failure) => failure.expiresAt >= room.expiresAt).length >= MAX_WRONG_CODES;
 
     const room = live(
       await (sessionId ? store.findRoom("id", sessionId) : store.findRoom("code", code)),
     );
     if (room?.code === code)
       return refuses(room) ? "refused" : helperIn(room, sign(room, `peer ${deviceId}`));
-    if (sessionId && !room) return "closed";
+    if (!room && (sessionId || (await store.wasIssued(code, now())))) return "closed";
 
-    const failure = { device, address, expiresAt: now() + SESSION_MS };
-    await store.addFailure(failure);
-    failures.push(failure);
     // If the newest room refuses the device then every room does, whichever it was trying for.
     const newest = room ?? live(await store.newestRoom());
-    return newest && refuses(newest) ? "refused" : "wrongCode";
-  }
+    if (newest && refuses(newest)) return "refused";
+    // One device takes no more than its five from the address's share, however many sessions begin.
+    const hasHadItsShare =
+      fromDevice.filter((failure) => failure.address).length >= MAX_WRONG_CODES;
+    if (hasHadItsShare && !newest) return "wrongCode";
 
-  /** Attempts from one address take turns, so that a burst of them cannot outrun the count. */
-  async function enterInTurn(frame: Frame<"enter">, address: string) {
-    const turn = turns.get(address) ?? new Mutex();
-    turns.set(address, turn);
-    return turn
-      .runExclusive(() => enter(frame, address))
-      .finally(() => turn.isLocked() || turns.delete(address));
+    const failure = {
+      device,
+      address: hasHadItsShare ? "" : address,
+      expiresAt: now() + SESSION_MS,
+    };
+    await store.addFailure(failure);
+    fromDevice.push(failure);
+    return newest && refuses(newest) ? "refused" : "wrongCode";
   }
 
   async function resume({ sessionId, resumeToken }: Frame<"resume">): Promise<Member | ByeReason> {
@@ -115,7 +120,8 @@ export function createAdmission({ store, now }: ServerOptions) {
     { address, sessionId }: Caller,
   ): Promise<Member | ByeReason> {
     if (frame.type === "host" && sessionId && isId(sessionId)) return host(frame, sessionId);
-    if (frame.type === "enter") return enterInTurn(frame, address);
+    // Attempts from one address take turns, so that a burst of them cannot outrun the count.
+    if (frame.type === "enter") return inTurn(address, () => enter(frame, address));
     return frame.type === "resume" ? resume(frame) : "malformed";
   }
 

@@ -6,6 +6,7 @@ import { RateLimiterMemory } from "rate-limiter-flexible";
 import type { WebSocket } from "ws";
 import type { ServerOptions } from "../options";
 import { createAdmission, TEACHER, type Caller, type Member } from "./admission";
+import { watchPulse } from "./pulse";
 import { openSwitchboard } from "./switchboard";
 
 const FIRST_FRAME_MS = 5000;
@@ -13,6 +14,7 @@ const FIRST_FRAME_MS = 5000;
 const TEACHER_FRAMES_A_SECOND = 200;
 const HELPER_FRAME_COST = 10;
 const TRY_AGAIN_LATER = 1013;
+const MAX_UNSENT_BYTES = 256 * 1024;
 
 export async function openRelay(options: ServerOptions) {
   const { store, log, now } = options;
@@ -39,22 +41,25 @@ export async function openRelay(options: ServerOptions) {
     const inOrder = new Mutex();
     const silence = setTimeout(() => socket.close(), FIRST_FRAME_MS);
     const isOpen = () => socket.readyState === socket.OPEN;
+    const pulse = watchPulse(socket);
     let member: Member | undefined;
 
     function tell(frame: RelayFrame | void) {
+      if (socket.bufferedAmount > MAX_UNSENT_BYTES) return socket.terminate();
       if (frame) socket.send(JSON.stringify(frame));
       if (frame?.type === "bye") socket.close();
     }
 
     async function hear(frame: ClientFrame | null) {
       if (!frame) return tell({ type: "bye", reason: "malformed" });
+      pulse.hear(frame);
       if (member) return tell(await act(member, frame));
       if (!isOpen()) return;
       const admitted = await admit(frame, caller);
       if (typeof admitted === "string") return tell({ type: "bye", reason: admitted });
       if (!isOpen()) return;
       member = admitted;
-      socket.on("close", switchboard.plug({ ...member, tell }));
+      socket.on("close", switchboard.plug({ ...member, tell, beat: pulse.beat }));
       tell({
         type: "ready",
         sessionId: member.room.id,

@@ -1,39 +1,71 @@
-import { dotted } from "@desktally/core/phrases";
-import { Card } from "@desktally/ui/display/Card";
+import type { HostView } from "@desktally/core/pairing/host";
+import { titleOf } from "@desktally/core/phrases";
 import { Row } from "@desktally/ui/controls/Row";
+import { Banner } from "@desktally/ui/display/Banner";
+import { Card } from "@desktally/ui/display/Card";
 import { useNavigation } from "@react-navigation/native";
 import { useStore } from "zustand";
-import { useHelperSession } from "../../../hooks/useServices";
+import { useAttempt } from "../../../hooks/useAttempt";
+import { useSlotDetails } from "../../../hooks/useClasses";
+import { useServices } from "../../../hooks/useServices";
 import type { Pairing } from "../../../state/pairing";
+import { isLive } from "../../../state/session";
 import type { Navigation } from "../../../types/routes";
 import type { HelperSession } from "../../../types/session";
+import { describeAbsence, describeEnding, UNSTORED_COUNT } from "../../../wording/session";
 
-const TITLES: Partial<Record<HelperSession["state"], string>> = {
-  open: "Waiting for a helper",
-  awaitingApproval: "A helper asks to join",
-  granted: "A helper is counting",
-  submitted: "Review helper result",
-};
+function headline(session: HelperSession, { requests, counting }: HostView) {
+  if (session.submission) return "Review helper result";
+  if (requests.some(({ presence }) => presence === "here")) return "A helper asks to join";
+  if (counting)
+    return counting.presence === "here" ? "A helper is counting" : describeAbsence(counting);
+  return session.state === "granted" ? "Your helper must join again" : "Waiting for a helper";
+}
 
-/** The way back to a session that is open, or to the count that it left. */
-export function SessionNews({ pairing }: { pairing: Pairing }) {
-  const counting = useStore(pairing.store, (state) => state.counting);
+/** The way back to a session that is open or to its count, or the news that it ended without one. */
+export function SessionNews({ pairing, session }: { pairing: Pairing; session: HelperSession }) {
   const navigation = useNavigation<Navigation>();
-  const session = useHelperSession();
-  const title = session && TITLES[session.state];
-  if (!title) return null;
-  const open = () =>
-    session.submission
-      ? navigation.navigate("Review")
-      : navigation.navigate("HelperSession", session.slot);
+  const { dismissEnding } = useServices().session;
+  const attempt = useAttempt();
+  const link = useStore(pairing.store);
+  const { slot, grant, submission } = session;
+  const title = useSlotDetails(slot)?.title ?? titleOf(grant.className, grant.subject);
+
+  function open() {
+    if (submission) navigation.navigate("Review");
+    else navigation.navigate("HelperSession", slot);
+  }
+
+  async function startAgain() {
+    await pairing.start(slot);
+    if (navigation.isFocused()) open();
+  }
+
+  if (link.hasUnstoredCount) return <Banner tone="danger" text={UNSTORED_COUNT} />;
+  if (session.endedUnnoticed) {
+    return (
+      <Banner
+        icon="timer-outline"
+        text={`The helper session for ${title} ${describeEnding(session)}.`}
+        actions={[
+          { label: "Dismiss", onPress: () => attempt(dismissEnding) },
+          {
+            label: "Start again",
+            onPress: () => attempt(startAgain, "Could not start the session"),
+          },
+        ]}
+      />
+    );
+  }
+  if (!submission && !isLive(session)) return null;
   return (
     <Card>
       <Row
         chevron
         icon="qr-code-outline"
         tone="violet"
-        title={session.state === "granted" && !counting ? "Your helper must join again" : title}
-        detail={dotted(session.grant.className, session.grant.subject)}
+        title={headline(session, link)}
+        detail={title}
         onPress={open}
       />
     </Card>

@@ -1,18 +1,23 @@
-import { isActive, type Slot } from "@desktally/core/entities";
-import { Banner } from "@desktally/ui/display/Banner";
+import { isActive } from "@desktally/core/entities";
+import { describeScore } from "@desktally/core/phrases";
 import { Button } from "@desktally/ui/controls/Button";
-import { Screen } from "@desktally/ui/layout/Screen";
+import { Banner } from "@desktally/ui/display/Banner";
 import { Text } from "@desktally/ui/display/Text";
-import { useFormik } from "formik";
-import type { ReactNode } from "react";
+import { Screen } from "@desktally/ui/layout/Screen";
+import { useState, type ReactNode } from "react";
+import { useStore } from "zustand";
 import { ClassChoice } from "../../../components/ClassChoice";
 import { Deleted } from "../../../components/Deleted";
 import { SlotFields } from "../../../components/SlotFields";
 import { useRelayReachable } from "../../../hooks/queries";
 import { useAttempt } from "../../../hooks/useAttempt";
-import { useClasses, useSlotDetails } from "../../../hooks/useClasses";
+import { useClasses } from "../../../hooks/useClasses";
 import { useServices } from "../../../hooks/useServices";
+import type { Pairing } from "../../../state/pairing";
+import type { Routes } from "../../../types/routes";
 import type { HelperSession } from "../../../types/session";
+import { describeEnding, UNSTORED_COUNT } from "../../../wording/session";
+import { useSessionSlot } from "../functions/useSessionSlot";
 
 const UNREACHABLE =
   "The relay cannot be reached, so a session cannot start. Check your connection. If the server is on " +
@@ -20,66 +25,71 @@ const UNREACHABLE =
 
 interface Props {
   header: ReactNode;
-  initial: Slot;
-  /** How the session that was just on this screen ended. */
-  ended: HelperSession["state"] | undefined;
+  wanted: Routes["HelperSession"];
+  /** The session that was just on this screen. */
+  ended: HelperSession | null;
 }
 
-export function SessionSetup({ header, initial, ended }: Props) {
+export function SessionSetup({ header, wanted, ended }: Props) {
   const { pairing, device } = useServices();
   const attempt = useAttempt();
-  const { classes, subjects } = useClasses();
-  const reach = useRelayReachable();
-  const form = useFormik({
-    initialValues: initial,
-    onSubmit: (slot) => attempt(() => pairing!.start(slot), "Could not start the session"),
-  });
-  const slot = form.values;
-  const details = useSlotDetails(slot);
-  const subjectsOf = (classId: string) =>
-    subjects.filter((subject) => subject.classId === classId && isActive(subject));
-  if (!details) return <Deleted what="class or subject" />;
+  const all = useClasses();
+  const reachable = useRelayReachable();
+  const [starting, setStarting] = useState(false);
+  const { classRoom, subjects, subject, slot, record, setChoice } = useSessionSlot(wanted);
+  if (!classRoom || !subject || !slot) return <Deleted what="class or subject" />;
+
+  const countable = all.classes.filter(
+    (option) =>
+      isActive(option) && all.subjects.some((own) => own.classId === option.id && isActive(own)),
+  );
+
+  async function start() {
+    setStarting(true);
+    await attempt(() => pairing!.start(slot!), "Could not start the session");
+    setStarting(false);
+  }
 
   return (
     <Screen
       header={header}
-      footer={
-        <Button
-          label="Start"
-          disabled={!reach.data}
-          busy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
+      footer={<Button label="Start" disabled={!reachable.data} busy={starting} onPress={start} />}
     >
       {!pairing && (
-        <Banner text="This build has no server address, so it cannot run helper sessions." />
+        <Banner text="This copy of DeskTally was set up without a server, so it cannot run helper sessions." />
       )}
-      {reach.data === false && (
+      {reachable.data === false && (
         <Banner
           text={UNREACHABLE}
           actions={[
             { label: "Open system settings", onPress: device.openSystemSettings },
-            { label: "Try again", onPress: reach.retry },
+            { label: "Try again", onPress: reachable.retry },
           ]}
         />
       )}
-      {ended && (
-        <Banner
-          text={`The session ${ended === "expired" ? "expired" : "was cancelled"} before a count arrived. You can start another.`}
-        />
-      )}
+      {pairing && <LastSession pairing={pairing} ended={ended} />}
       <Text tone="muted">
         A student counts once, in the DeskTally Helper app. Nothing is saved until you confirm it.
       </Text>
       <ClassChoice
-        classes={classes.filter((option) => isActive(option) && subjectsOf(option.id).length > 0)}
-        value={details.classRoom}
-        onChange={(classId) =>
-          form.setValues({ ...slot, classId, subjectId: subjectsOf(classId)[0]!.id })
-        }
+        classes={countable}
+        value={classRoom}
+        onChange={(classId) => setChoice({ classId, date: slot.date })}
       />
-      <SlotFields subjects={subjectsOf(slot.classId)} value={slot} onChange={form.setValues} />
+      <SlotFields subjects={subjects} value={slot} onChange={setChoice} />
+      {record && (
+        <Banner
+          tone="primary"
+          icon="information-circle-outline"
+          text={`${subject.label} already has a record for this date, with ${describeScore(record.seats)}. Review will show both.`}
+        />
+      )}
     </Screen>
   );
+}
+
+function LastSession({ pairing, ended }: { pairing: Pairing; ended: HelperSession | null }) {
+  const { hasUnstoredCount } = useStore(pairing.store);
+  if (hasUnstoredCount) return <Banner tone="danger" text={UNSTORED_COUNT} />;
+  return ended && <Banner text={`The session ${describeEnding(ended)}. You can start another.`} />;
 }

@@ -1,10 +1,11 @@
 import { describeDay, type Day } from "@desktally/core/days";
-import { counted, describeScore, dotted } from "@desktally/core/phrases";
-import { differingSeats, type Seats } from "@desktally/core/seats";
+import { counted, describeScore, dotted, isolate } from "@desktally/core/phrases";
+import { differingSeats, fillBlanks, onSavedRoster, type Seats } from "@desktally/core/seats";
 import { Banner } from "@desktally/ui/display/Banner";
 import { Button } from "@desktally/ui/controls/Button";
 import { Header } from "@desktally/ui/layout/Header";
 import { Inline } from "@desktally/ui/layout/Layout";
+import { UndoButton } from "@desktally/ui/seats/MarkingActions";
 import { MarkingBoard } from "@desktally/ui/seats/MarkingBoard";
 import { MarkingCounter } from "@desktally/ui/seats/MarkingCounter";
 import { Screen } from "@desktally/ui/layout/Screen";
@@ -13,45 +14,54 @@ import { Text } from "@desktally/ui/display/Text";
 import { useMarking } from "@desktally/ui/seats/useMarking";
 import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { useAttempt } from "../../../hooks/useAttempt";
 import type { SlotDetails } from "../../../hooks/useClasses";
 import { useServices, useToday } from "../../../hooks/useServices";
 import type { Submission } from "../../../types/session";
+import { describeSave, overwriteQuestion } from "../../../wording/records";
 
 interface Props {
   details: SlotDetails;
   date: Day;
   submission: Submission;
-  /** The existing record's seats when Review opened. */
-  savedAtFirst: Seats | null;
+  /** The existing record's seats. */
+  saved: Seats | null;
   discardButton: ReactNode;
 }
 
-export function Comparison({ details, date, submission, savedAtFirst, discardButton }: Props) {
+export function Comparison({ details, date, submission, saved, discardButton }: Props) {
   const navigation = useNavigation();
   const { session } = useServices();
   const { ask, toast } = useOverlays();
   const attempt = useAttempt();
-  const [saved, setSaved] = useState(savedAtFirst);
-  const marking = useMarking({ initial: submission.reviewed, keep: session.revise });
+  const today = useToday();
+  const { reviewed } = submission;
+  const marking = useMarking({
+    initial: onSavedRoster(reviewed, saved ?? reviewed),
+    keep: session.revise,
+  });
+  // Sync may change the record's roster while Review is open.
+  useEffect(() => {
+    if (saved) marking.replace(onSavedRoster(marking.current(), saved));
+  }, [marking, saved]);
   const seats = useStore(marking.store, (state) => state.seats);
   const differing = saved ? differingSeats(saved, seats) : [];
   const perRow = details.classRoom.seatsPerRow;
-  const subtitle = dotted(details.title, describeDay(date, useToday()));
+  const subtitle = dotted(details.title, describeDay(date, today));
+  const leftMarksOut =
+    saved && fillBlanks(submission.seats, saved) !== onSavedRoster(submission.seats, saved);
 
-  async function confirm() {
-    const changed = await session.confirm(seats, saved);
-    if (changed) {
-      setSaved(changed.seats);
-      return ask({
-        title: "The saved record has changed",
-        message: "Look at the differences again, then confirm.",
-      });
+  async function confirm(agreed?: Seats): Promise<void> {
+    const marks = marking.current();
+    const obstacle = await marking.whileFrozen(() => session.confirm(marks, agreed));
+    if (obstacle) {
+      if (await ask(overwriteQuestion(obstacle, marks))) await confirm(obstacle);
+      return;
     }
-    toast(`Saved ${details.title}: ${describeScore(seats)}`);
-    navigation.goBack();
+    toast(describeSave(details.title, marks, date, today));
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
@@ -65,10 +75,24 @@ export function Comparison({ details, date, submission, savedAtFirst, discardBut
         />
       }
       footer={
-        <Inline>
-          {discardButton}
-          <Button grow label="Confirm" onPress={() => attempt(confirm)} />
-        </Inline>
+        <>
+          {leftMarksOut && (
+            <Inline>
+              <UndoButton marking={marking} />
+              <Button
+                grow
+                look="dashed"
+                label="Keep saved marks for blank seats"
+                disabled={fillBlanks(seats, saved) === seats}
+                onPress={() => marking.replace(fillBlanks(seats, saved))}
+              />
+            </Inline>
+          )}
+          <Inline>
+            {discardButton}
+            <Button grow label="Confirm" onPress={() => attempt(confirm)} />
+          </Inline>
+        </>
       }
     >
       {saved && (
@@ -79,7 +103,7 @@ export function Comparison({ details, date, submission, savedAtFirst, discardBut
         />
       )}
       <Text heading={2} kind="label">
-        Counted on {submission.helperDeviceName}
+        Counted on {isolate(submission.helperDeviceName)}
       </Text>
       <MarkingBoard marking={marking} perRow={perRow} flagged={differing} />
       {saved && (

@@ -18,7 +18,10 @@ export const ENDINGS: Record<Ending, string> = {
   cancelled: `The teacher cancelled the session. ${START_ANEW}`,
   closed: "That session has ended. Ask your teacher whether they still need a count.",
   expired: `The session expired, and any marks were dropped. ${START_ANEW}`,
-  full: `Too many devices have tried to join this session. ${START_ANEW}`,
+  unanswered: "Your count was sent, but no answer came back. Ask your teacher whether it arrived.",
+  arrivedEarlier:
+    "Already submitted: your teacher has the count that you sent. Thank you for helping.",
+  full: `This session has had too many requests to take another from this device. ${START_ANEW}`,
   unknown: "Your teacher’s app restarted. Join again, and they will approve you once more.",
   wrongKey: "The answer did not match the QR code. Scan the one on your teacher’s screen now.",
   unreachable:
