@@ -6,6 +6,7 @@ const globals = require("globals");
 /** An app's folders from the top down. Each may import only those after it. */
 const LAYERS = ["navigation", "screens", "components", "hooks", "state", "api", "db"];
 const TESTS = ["**/*.test.*", "**/tests/**", "e2e/**", "bench/**"];
+const NOT_IN_HERMES = "The phones' engine, Hermes, lacks this in whole or in part.";
 const TEACHER = ["./index.ts", "./App.tsx", "./src"];
 
 function appZones(root) {
@@ -58,7 +59,23 @@ module.exports = defineConfig([
     },
   },
   {
-    files: [...TESTS, "**/*.config.js"],
+    files: ["index.ts", "App.tsx", "src/**", "helper/**", "packages/**"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        { name: "FinalizationRegistry", message: NOT_IN_HERMES },
+        { name: "Intl", message: NOT_IN_HERMES },
+      ],
+      "no-restricted-properties": [
+        "error",
+        { property: "toSorted", message: NOT_IN_HERMES },
+        { object: "Object", property: "groupBy", message: NOT_IN_HERMES },
+      ],
+    },
+  },
+  {
+    files: [...TESTS, "**/*.config.js", "plugins/**"],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     // Playwright reads a fixture's needs from its first parameter, even when it has none.
     rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },

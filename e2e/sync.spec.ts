@@ -254,6 +254,6 @@ test.describe("without a server address", () => {
   test("sync is simply off", async ({ teacher }) => {
     await teacher.open();
     await teacher.tap("Settings");
-    await teacher.sees(OFF, "Version 1.0.0");
+    await teacher.sees(OFF, "Version 1.1.0");
   });
 });

@@ -131,3 +131,15 @@ test("a database from a newer release is refused, not touched", async () => {
   await expect(openDatabase(sqlite)).rejects.toThrow("newer DeskTally");
   expect(sqlite.raw.export()).toEqual(before);
 });
+
+test("a full disk is reported as that, and not as a rollback that failed", async () => {
+  const sqlite = await openTestSqlite();
+  const database = await openDatabase(sqlite);
+  const { execAsync } = sqlite;
+  sqlite.execAsync = async (sql) => {
+    if (sql !== "COMMIT") return execAsync(sql);
+    await execAsync("ROLLBACK");
+    throw new Error("database or disk is full");
+  };
+  await expect(database.write((db) => seedClass(db))).rejects.toThrow("disk is full");
+});

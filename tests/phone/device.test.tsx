@@ -9,7 +9,11 @@ import { Linking, NativeModules, Platform } from "react-native";
 import { phone } from "../../src/device/phone";
 import { onWake } from "../../src/state/wake";
 
-jest.mock("expo-secure-store");
+jest.mock("expo-secure-store", () => ({
+  ...jest.createMockFromModule("expo-secure-store"),
+  AFTER_FIRST_UNLOCK: "anyDevice",
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "thisDevice",
+}));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const lateOn = (day) => new Date(2025, 2, day, 23, 30).getTime();
@@ -70,4 +74,24 @@ test("the app wakes when a network comes back, not on every report of one", () =
 test("the system settings open", () => {
   phone.openSystemSettings();
   expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test("only the recovery key may go to another iPhone in a backup", async () => {
+  for (const [name, keychainAccessible] of [
+    ["syncToken", "anyDevice"],
+    ["relayToken", "thisDevice"],
+  ]) {
+    await phone.secrets.set(name, "KEY");
+    expect(setItemAsync.mock.lastCall[2]).toEqual({ keychainAccessible });
+  }
+});
+
+test("the screen reader's escape gesture backs out of a question", async () => {
+  const { result } = renderHook(useOverlays, { wrapper: OverlayHost });
+  let answer;
+  await act(
+    async () => void (answer = result.current.ask({ title: "Delete?", answers: ["Delete"] })),
+  );
+  await fireEventAsync(screen.getByText("Delete?"), "accessibilityEscape");
+  expect(await answer).toBeUndefined();
 });

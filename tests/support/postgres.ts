@@ -16,9 +16,9 @@ export async function query(connectionString, text, values) {
 }
 
 /** An empty database beside the one that DATABASE_URL names, which itself is never changed. */
-export async function throwawayDatabase() {
+export async function throwawayDatabase(options = "") {
   const name = `desktally_test_${randomUUID().replaceAll("-", "")}`;
-  await query(process.env.DATABASE_URL, `create database ${name}`);
+  await query(process.env.DATABASE_URL, `create database ${name} ${options}`);
   const url = new URL(process.env.DATABASE_URL);
   url.pathname = name;
   return {

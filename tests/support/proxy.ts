@@ -19,6 +19,10 @@ export async function breakableRoute(databaseUrl) {
   url.host = `127.0.0.1:${proxy.address().port}`;
   return {
     url: url.href,
+    /** The connections that are open go silent for good, as behind a firewall. New ones work. */
+    silence() {
+      for (const socket of sockets) socket.removeAllListeners("close").unpipe().pause();
+    },
     cut() {
       proxy.close();
       sockets.forEach((socket) => socket.destroy());

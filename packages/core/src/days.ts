@@ -17,7 +17,10 @@ export interface DayRange {
 export const dayOf = (moment: Date): Day => format(moment, "yyyy-MM-dd");
 
 /** Local noon, which every day has whatever daylight saving does. */
-export const noonOf = (day: Day): Date => new Date(`${day}T12:00:00`);
+export function noonOf(day: Day): Date {
+  const [year, month, date] = day.split("-");
+  return new Date(Number(year), Number(month) - 1, Number(date), 12);
+}
 
 export function isDay(text: string): boolean {
   const [, year, month, day] = /^(\d{4})-(\d\d)-(\d\d)$/.exec(text) ?? [];

@@ -19,8 +19,15 @@ async function main() {
     },
   );
 
-  let stopping: Promise<void> | undefined;
-  const stop = () => (stopping ??= server.close().then(store.close));
+  let stopping = false;
+  async function stop() {
+    if (stopping) return;
+    stopping = true;
+    await server.close();
+    await store.close();
+    // A connection that has gone silent never finishes closing, and would keep the process alive.
+    process.exit(0);
+  }
   process.on("SIGTERM", stop).on("SIGINT", stop);
   log.info({ port: server.port }, "listening");
 }

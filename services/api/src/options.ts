@@ -5,5 +5,6 @@ export interface ServerOptions {
   store: Store;
   log: Logger;
   now: () => number;
-  trustProxy: boolean;
+  /** Undefined believes a proxy on this machine, and no other. */
+  trustProxy: boolean | undefined;
 }

@@ -7,7 +7,7 @@ import { once } from "node:events";
 import type { Server } from "node:http";
 import type { AddressInfo } from "node:net";
 import { WebSocketServer, type WebSocket } from "ws";
-import { clientAddress } from "./http";
+import { clientAddress } from "./address";
 import type { ServerOptions } from "./options";
 import { openRelay } from "./relay/relay";
 import { syncRoutes } from "./sync/routes";

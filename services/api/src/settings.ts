@@ -15,7 +15,7 @@ const schema = object({
     .min(0, BAD_PORT)
     .max(65535, BAD_PORT)
     .default(8787),
-  TRUST_PROXY: boolean().typeError("TRUST_PROXY must be true or false").default(false),
+  TRUST_PROXY: boolean().typeError("TRUST_PROXY must be true or false"),
 });
 
 /** A setting left empty counts as not set. */

@@ -54,6 +54,13 @@ test.each([
     );
   });
 
+  test("refuses a database that is not UTF-8", async () => {
+    const latin = await throwawayDatabase("encoding 'LATIN1' locale 'C' template template0");
+    const { code, errors } = await start(latin.url);
+    await latin.drop();
+    expect([code, errors]).toEqual([1, expect.stringMatching(/encoding is LATIN1.*UTF8/)]);
+  });
+
   test("runs outside the checkout, with several processes migrating at once", async () => {
     const folder = mkdtempSync(join(tmpdir(), "desktally-"));
     cpSync("dist/server", folder, { recursive: true });

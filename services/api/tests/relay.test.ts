@@ -1,30 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { on, once } from "node:events";
-import { WebSocket } from "ws";
 import { openAccount } from "../../../tests/support/account";
 import { spawnServer } from "../../../tests/support/process";
 import { breakableRoute } from "../../../tests/support/proxy";
+import { dial } from "../../../tests/support/relay";
 import { onBothStores, startTestServer } from "../../../tests/support/server";
 
 const bye = (reason) => ({ type: "bye", reason });
-
-async function dial(url, hello, sessionId) {
-  const socket = new WebSocket(`${url}/relay${sessionId ? `?sessionId=${sessionId}` : ""}`);
-  const frames = on(socket, "message");
-  const line = {
-    closed: once(socket, "close").then(([code]) => code),
-    send: (frame) => socket.send(typeof frame === "string" ? frame : JSON.stringify(frame)),
-    socket,
-    /** The next frame that is `wanted`. Reports of presence come all the time, so others skip them. */
-    async next(wanted = ({ type }) => type !== "presence") {
-      const frame = JSON.parse((await frames.next()).value[0]);
-      return wanted(frame) ? frame : line.next(wanted);
-    },
-  };
-  await once(socket, "open");
-  if (hello) line.send(hello);
-  return { ...line, answer: hello && (await line.next()) };
-}
 
 onBothStores((postgres) => {
   let server, token, teacher, sessionId;
@@ -204,6 +185,17 @@ onBothStores((postgres) => {
       }
     });
   } else {
+    test("a socket that stops reading is closed", async () => {
+      const helper = await enter();
+      const to = await exchange(helper);
+      helper.socket.pause();
+      const frame = { type: "data", data: "A".repeat(5464) };
+      for (let count = 0; count < 5000; count++)
+        await server.store.publish({ sessionId, to, frame });
+      helper.socket.resume();
+      expect(await helper.closed).toBe(1006);
+    });
+
     test("a socket that says nothing is closed, and one that was admitted is not", async () => {
       await (
         await dial(server.url)

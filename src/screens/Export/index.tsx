@@ -1,12 +1,10 @@
 import { monthAround } from "@desktally/core/days";
-import { counted } from "@desktally/core/phrases";
 import { Button } from "@desktally/ui/controls/Button";
 import { Segmented } from "@desktally/ui/controls/Choices";
 import { Header } from "@desktally/ui/layout/Header";
 import { Labelled } from "@desktally/ui/controls/Labelled";
 import { Reveal } from "@desktally/ui/layout/Reveal";
 import { Screen } from "@desktally/ui/layout/Screen";
-import { Text } from "@desktally/ui/display/Text";
 import { ClassChoice } from "../../components/ClassChoice";
 import { MonthStepper, RangeEndStepper } from "../../components/DayStepper";
 import { Deleted } from "../../components/Deleted";
@@ -16,6 +14,7 @@ import { SubjectChoices } from "../../components/SubjectChoices";
 import { useArchivedCaption } from "../../hooks/useArchivedCaption";
 import { useClass, useClasses } from "../../hooks/useClasses";
 import type { RouteProps } from "../../types/routes";
+import { FileSummary } from "./components/FileSummary";
 import { useExportForm } from "./functions/useExportForm";
 
 const MODES = [
@@ -47,11 +46,7 @@ export function Export({ navigation, route }: RouteProps<"Export">) {
       footer={
         <>
           {form.isValid && total !== undefined && (
-            <Text aria-live="polite" tone="muted" centred>
-              {total > 0
-                ? `The file will hold ${values.grouping === "seat" ? "each seat’s totals from " : ""}${counted(total, "record")}`
-                : "No records in this period"}
-            </Text>
+            <FileSummary total={total} grouping={values.grouping} />
           )}
           <Button
             icon="share-outline"

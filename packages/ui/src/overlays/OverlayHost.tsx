@@ -52,7 +52,12 @@ function Stage({ store }: Pick<Layers, "store">) {
           style={[styles.stage, { paddingTop: insets.top + space.xl }]}
         >
           {layers.map((layer) => (
-            <View key={layer.id} style={layer === top ? styles.layer : styles.covered}>
+            <View
+              key={layer.id}
+              collapsable={false}
+              onAccessibilityEscape={layer.dismiss}
+              style={layer === top ? styles.layer : styles.covered}
+            >
               {layer.content}
             </View>
           ))}

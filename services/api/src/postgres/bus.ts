@@ -1,9 +1,10 @@
+import { Mutex } from "async-mutex";
 import { setImmediate } from "node:timers/promises";
 import type { Pool, PoolClient } from "pg";
-import type { Bus } from "../store";
+import type { Bus, Delivery } from "../store";
 import type { Connection } from "./connection";
 
-const RELISTEN_MS = 1000;
+const PROBE_MS = 1000;
 
 /** PostgreSQL commits notifications one transaction at a time, so frames that arrive together share one. */
 function createNotifier(pool: Pool): Bus["publish"] {
@@ -12,48 +13,67 @@ function createNotifier(pool: Pool): Bus["publish"] {
   const send = () =>
     pool.query("select pg_notify('relay', unnest($1::text[]))", [waiting.splice(0)]);
   return async (delivery) => {
-    if (waiting.push(JSON.stringify(delivery)) === 1) sent = setImmediate().then(send);
+    waiting.push(JSON.stringify(delivery));
+    if (waiting.length === 1) sent = setImmediate().then(send);
     await sent;
   };
 }
 
-/** Frames cross between server processes as notifications, which PostgreSQL does not store. */
-export const postgresBus = ({ pool }: Connection): Bus => ({
-  publish: createNotifier(pool),
+/** A listening connection is only ever read, so nothing but a query of its own shows that it is dead. */
+function createListener(pool: Pool, deliver: (delivery: Delivery) => void) {
+  const turn = new Mutex();
+  let client: PoolClient | null = null;
+  let probing: Promise<void> | null = null;
 
-  async subscribe(deliver) {
-    let listener: PoolClient | null = null;
+  function hangUp() {
+    client?.release(true);
+    client = null;
+  }
 
-    async function listen() {
-      const client = await pool.connect();
-      client.on("notification", ({ payload }) => deliver(JSON.parse(payload!)));
-      try {
-        await client.query("listen relay");
-      } catch (error) {
-        client.release(true);
-        throw error;
+  async function listen() {
+    try {
+      if (!client) {
+        client = await pool.connect();
+        client.on("notification", ({ payload }) => deliver(JSON.parse(payload!)));
       }
-      listener = client.once("error", hangUp);
-    }
-
-    function hangUp() {
-      listener?.release(true);
-      listener = null;
-    }
-
-    let attempt: Promise<unknown> | null = null;
-    await listen();
-    const timer = setInterval(() => {
-      if (!listener)
-        attempt ??= listen()
-          .catch(() => {})
-          .finally(() => (attempt = null));
-    }, RELISTEN_MS);
-
-    return async () => {
-      clearInterval(timer);
-      await attempt;
+      await client.query("listen relay");
+    } catch (error) {
       hangUp();
-    };
-  },
-});
+      throw error;
+    }
+  }
+
+  return {
+    /** Resolves once it is listening, on a new connection if need be. */
+    probe() {
+      probing ??= turn
+        .runExclusive(() => listen().catch(listen))
+        .finally(() => {
+          probing = null;
+        });
+      return probing;
+    },
+    close: () => turn.runExclusive(hangUp),
+  };
+}
+
+/** Frames cross between server processes as notifications, which PostgreSQL does not store. */
+export function postgresBus({ pool }: Connection): Bus & { probe(): Promise<unknown> } {
+  const listeners = new Set<ReturnType<typeof createListener>>();
+  return {
+    publish: createNotifier(pool),
+    probe: () => Promise.all([...listeners].map((listener) => listener.probe())),
+
+    async subscribe(deliver) {
+      const listener = createListener(pool, deliver);
+      await listener.probe();
+      listeners.add(listener);
+      const timer = setInterval(() => listener.probe().catch(() => {}), PROBE_MS);
+      return async () => {
+        clearInterval(timer);
+        listeners.delete(listener);
+        await listener.close();
+      };
+    },
+  };
+}

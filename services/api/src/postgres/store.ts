@@ -7,11 +7,14 @@ import { postgresSync } from "./sync";
 
 export async function openPostgresStore(databaseUrl: string, log: Logger): Promise<Store> {
   const connection = await connect(databaseUrl, log);
+  const { probe, ...bus } = postgresBus(connection);
   return {
     ...postgresSync(connection),
     ...postgresRelay(connection),
-    ...postgresBus(connection),
-    ping: async () => void (await connection.pool.query("select 1")),
+    ...bus,
+    async ping() {
+      await Promise.all([connection.pool.query("select 1"), probe()]);
+    },
     close: () => connection.pool.end(),
   };
 }

@@ -74,8 +74,13 @@ function settle(batch: Batch, item: Item, now: number, result: PushResult) {
   }
 }
 
-/** Stores what is valid in a push, as far as the merge lets it. */
-export async function applyPush(account: LockedAccount, values: unknown[], now: number) {
+/** Stores what is valid in a push, as far as the merge lets it. `admit` may refuse what that adds. */
+export async function applyPush(
+  account: LockedAccount,
+  values: unknown[],
+  now: number,
+  admit: (added: number) => Promise<unknown>,
+) {
   const result: PushResult = {
     accepted: [],
     overwritten: [],
@@ -100,6 +105,8 @@ export async function applyPush(account: LockedAccount, values: unknown[], now: 
 
   // A merge can make a version, and each needs a time of its own.
   for (const [index, item] of items.entries()) settle(batch, item, now + index, result);
+  const added = batch.countAdded();
+  if (added > 0) await admit(added);
   await batch.write(now);
   return result;
 }

@@ -13,8 +13,10 @@ import { Hono } from "hono";
 import { bodyLimit } from "hono/body-limit";
 import { compress } from "hono/compress";
 import { createMiddleware } from "hono/factory";
-import { clientAddress, limiter, refuse } from "../http";
+import { clientAddress } from "../address";
+import { limiter, refuse } from "../http";
 import type { ServerOptions } from "../options";
+import { createTurns } from "../turns";
 import { applyPush } from "./push";
 
 const unknownToken = () => refuse(401, "The bearer token is missing or belongs to no account.");
@@ -22,6 +24,8 @@ const unknownToken = () => refuse(401, "The bearer token is missing or belongs t
 export function syncRoutes({ store, now, trustProxy }: ServerOptions) {
   const limitNewAccounts = limiter(300, 3600, "new accounts an hour from one address");
   const limitRequests = limiter(600, 60, "requests a minute for one account");
+  const limitNewItems = limiter(1_000_000, 86_400, "new items a day from one address");
+  const inTurn = createTurns();
 
   const signedIn = createMiddleware<{ Variables: { accountId: string } }>(async (c, next) => {
     const token =
@@ -59,8 +63,11 @@ export function syncRoutes({ store, now, trustProxy }: ServerOptions) {
       if (!Array.isArray(body)) return refuse(400, "The body must be an array of items.");
       if (body.length > MAX_PUSH_ITEMS)
         refuse(413, `A push takes at most ${MAX_PUSH_ITEMS} items.`);
-      const result = await store.lockAccount(c.var.accountId, (account) =>
-        applyPush(account, body, now()),
+      const { accountId } = c.var;
+      const admit = (added: number) => limitNewItems(c, clientAddress(c, trustProxy), added);
+      // Waiting here, and not for the account's lock, leaves the database's connections to others.
+      const result = await inTurn(accountId, () =>
+        store.lockAccount(accountId, (account) => applyPush(account, body, now(), admit)),
       );
       return c.json(result ?? unknownToken());
     })

@@ -54,7 +54,7 @@ export function useOwed(classRoom: ShownClass, today: Day, days: number) {
       owed: listBySeat(classRoom, subjects, records),
       rows: [...rowsOf("notSubmitted"), ...rowsOf("excused")],
     };
-  }, [classRoom, subjects, records, ticks, today, days]);
+  }, [classRoom, subjects, records, ticks]);
 
   /** An item looks ticked only once that is stored. */
   const setHandedIn = useCallback(
