@@ -24,6 +24,7 @@ const RELEASES = {
       item: { ...item, seen: earlier },
     }),
   },
+  "1.1.0": {},
 };
 
 describe.each(Object.keys(RELEASES))("what %s stored", (release) => {
