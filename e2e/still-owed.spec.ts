@@ -123,6 +123,20 @@ test.describe(() => {
     await teacher.sees("Nothing is owed");
   });
 
+  test("All in takes back only what it ticked itself", async ({ teacher, page }) => {
+    for (const name of ["7B Math", "7B Art"]) await teacher.saveCheck([9], { name });
+    await teacher.tap(/^Still owed in 7B/);
+    const ticked = page.getByRole("checkbox", { checked: true });
+    await teacher.item("Math").click();
+    for (const subjects of [[/Math/], [/Math/, /Art/]]) {
+      await expect(ticked).toHaveText(subjects);
+      await teacher.tap("All in, seat 9");
+    }
+    await expect(ticked).toHaveText([/Math/]);
+    await teacher.item("Art").click();
+    await expect(teacher.button("All in, seat 9")).toBeDisabled();
+  });
+
   test("a seat's sheet copies that seat alone, under a toast that shows, and opens its records", async ({
     teacher,
     page,

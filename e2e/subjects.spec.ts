@@ -61,7 +61,7 @@ test("an archived subject leaves the daily lists, stays in History, and comes ba
   await teacher.sees("There is already a subject called “math”");
   await teacher.tap("Close", "Actions for math", /^Archive/);
   await teacher.sees("Add a subject to start");
-  await teacher.tap("Actions for Math", "Restore");
+  await teacher.tap(/^Actions for Math/, "Restore");
   await expect(teacher.radio(/^Math 28\/28/)).toBeChecked();
 });
 

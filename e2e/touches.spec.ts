@@ -120,6 +120,7 @@ test.describe("on a grid that scrolls", () => {
     await expect(teacher.seat(57)).not.toBeInViewport();
     await fingers.land(1, at[1]);
     await fingers.tap(at[57]);
+    await page.clock.runFor(10);
     await fingers.lift(1);
     await page.clock.runFor(10);
     await expect.poll(marksOn(teacher)).toBe(`s${"n".repeat(59)}`);
@@ -151,4 +152,32 @@ test("a quick tap somewhere else counts at once", async ({ teacher, page }) => {
   await fingers.tap(at[1]);
   await page.clock.runFor(10);
   await expect.poll(marksOn(teacher)).toMatch(/^ls/);
+});
+
+test("taps that roll between seats, buttons and owed items each count once", async ({
+  teacher,
+  page,
+}) => {
+  async function roll(...controls) {
+    const points = await Promise.all(controls.map(centreOf));
+    for (const [turn, point] of points.entries()) {
+      await fingers.land(turn, point);
+      await page.clock.runFor(30);
+      if (turn > 0) await fingers.lift(turn - 1);
+    }
+    await fingers.lift(points.length - 1);
+    await page.clock.runFor(600);
+  }
+  await openCheck(teacher, { count: "6", vacant: [] });
+  await roll(teacher.button("Mark all submitted"), teacher.seat(5));
+  await expect.poll(marksOn(teacher)).toBe("ssssls");
+  await roll(teacher.button("Undo"), teacher.button("Undo"), teacher.seat(1));
+  await expect.poll(marksOn(teacher)).toBe("snnnnn");
+  await roll(teacher.seat(2), teacher.button("Save"));
+  await teacher.sees("Math 2/6");
+
+  await teacher.tap(/^Still owed/);
+  await page.clock.runFor(600);
+  await roll(teacher.item("Seat 3,"), teacher.item("Seat 5,"));
+  await teacher.sees("2 items, 2 seats");
 });

@@ -38,14 +38,21 @@ test("the overwrite question names the change, and Back just after it leaves no 
   await teacher.saveCheck([5]);
   await teacher.openClass("7B", "History", /^Math, 4 March/, /^Seat 5,/, /^Seat 5,/, "Save");
   await teacher.sees(/^Seat 5: not submitted → late$/);
-  await teacher.whileStorageIsBusy(async () => {
-    await teacher.tap("Overwrite", /^Seat 1,/, "Back");
-    await teacher.sees("Discard unsaved changes?");
-  });
+  await teacher.whileStorageIsBusy(() => teacher.tap("Overwrite", /^Seat 1,/, "Back"));
   await expect(teacher.heading("History")).toBeVisible();
   await expect(page.getByRole("dialog")).toBeHidden();
   await teacher.tap("Back", "Back");
   await teacher.sees("Math 27/28");
+  await expect(teacher.text("Unfinished check")).toBeHidden();
+});
+
+test("a seat tapped while the marks are being discarded does not bring them back", async ({
+  teacher,
+}) => {
+  await teacher.tap(/^Check 7B Math/, /^Seat 1,/, "Back");
+  await teacher.whileStorageIsBusy(() => teacher.tap("Discard", /^Seat 2,/));
+  await teacher.relaunch();
+  await teacher.settle();
   await expect(teacher.text("Unfinished check")).toBeHidden();
 });
 

@@ -77,11 +77,7 @@ test("the home line, Still owed, By seat and both CSV files agree, whatever the 
       }
       if (handIn !== undefined && owing.length > 0) {
         const { seat, records: items } = owing[handIn % owing.length];
-        await records.changeSeat(items.slice(handIn % 2), {
-          seat,
-          from: "notSubmitted",
-          to: "late",
-        });
+        await records.startHandIns()(seat, "notSubmitted", items.slice(handIn % 2), true);
       }
       if (move !== undefined && saved.length > 0) {
         const loss = await records.move(saved[move % saved.length], slot);
@@ -128,13 +124,24 @@ test("a hand-in changes one seat of the stored record and of its draft, and no s
     await saveRecord(db, makeRecord(slot, "nens", "helper"));
     await putDraft(db, { ...slot, seats: "ness", startedFrom: "nens" });
   });
-  for (const seat of [1, 2])
-    await records.changeSeat([slot], { seat, from: "notSubmitted", to: "late" });
+  for (const seat of [1, 2]) await records.startHandIns()(seat, "notSubmitted", [slot], true);
   expect(await records.list({})).toMatchObject([{ seats: "lens", source: "teacher" }]);
   expect(await read((db) => findDraft(db, slot))).toMatchObject({
     seats: "less",
     startedFrom: "lens",
   });
+});
+
+test("taking a hand-in back gives the draft its own mark again", async () => {
+  const { slot, write, read, records } = await openClass();
+  const draft = { ...slot, seats: "esss", startedFrom: "nsss" };
+  await write(async (db) => {
+    await saveRecord(db, makeRecord(slot, "nsss", "teacher"));
+    await putDraft(db, draft);
+  });
+  const setHandedIn = records.startHandIns();
+  for (const handedIn of [true, false]) await setHandedIn(1, "notSubmitted", [slot], handedIn);
+  expect(await read((db) => findDraft(db, slot))).toMatchObject(draft);
 });
 
 test("nothing is owed in an archived subject or class", () => {

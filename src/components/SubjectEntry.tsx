@@ -30,7 +30,8 @@ export function SubjectListField({ value, onChangeText, onEnter, ...rest }: Fiel
 
   function change(text: string) {
     // Some keyboards type Enter as a line break in a field of several lines.
-    const isEnter = text.length === value.length + 1 && text.split("\n").length > lines;
+    const isEnter =
+      text.length === value.length + 1 && text.replaceAll("\n", "") === value.replaceAll("\n", "");
     if (isEnter) onEnter();
     else onChangeText(text);
   }
@@ -88,7 +89,7 @@ interface SuggestionProps {
   /** The names that this class already has. */
   taken: readonly string[];
   typed: string;
-  /** `stillTyped` is empty if the typed text was the start of the chosen name. */
+  /** `stillTyped` is empty if the typed text was the start of a word in the chosen name. */
   onPick: (name: string, stillTyped: string) => void;
 }
 
@@ -110,7 +111,9 @@ export function SubjectSuggestions({ taken, typed, onPick }: SuggestionProps) {
             icon="add"
             label={name}
             aria-label={`Add ${name}`}
-            onPress={() => onPick(name, nameKey(name).startsWith(nameKey(typed)) ? "" : typed)}
+            onPress={() =>
+              onPick(name, ` ${nameKey(name)}`.includes(` ${nameKey(typed)}`) ? "" : typed)
+            }
           />
         ))}
       </Inline>

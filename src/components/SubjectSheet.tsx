@@ -8,6 +8,7 @@ import { useAnnounce } from "@desktally/ui/display/useAnnounce";
 import { Inline } from "@desktally/ui/layout/Layout";
 import { useDismissGuard, useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useFormik, type FormikHelpers } from "formik";
+import { useRef } from "react";
 import { useAttempt } from "../hooks/useAttempt";
 import { useClass } from "../hooks/useClasses";
 import { useServices } from "../hooks/useServices";
@@ -39,9 +40,16 @@ function SubjectForm({ classId, onClose }: { classId: string; onClose: () => voi
   const summary = inUse.length > 0 && `In this class: ${inUse.join(", ")}`;
   useAnnounce(summary);
 
-  // Adding a name twice adds it once, so no tap needs skipping.
-  const store = (names: string[]) =>
-    attempt(() => classes.addSubjects(classId, names), "Could not save", Symbol());
+  const lastWrite = useRef<Promise<boolean> | null>(null);
+
+  async function store(names: string[]) {
+    // Adding a name twice adds it once, so no tap needs skipping.
+    const write = attempt(() => classes.addSubjects(classId, names), "Could not save", Symbol());
+    lastWrite.current = write;
+    const stored = await write;
+    if (lastWrite.current === write) lastWrite.current = null;
+    return stored;
+  }
 
   /** Resolves to whether the subjects were stored. */
   async function addTyped(
@@ -69,6 +77,8 @@ function SubjectForm({ classId, onClose }: { classId: string; onClose: () => voi
   useDismissGuard(form.dirty);
 
   async function finish() {
+    // If an earlier write fails, its names come back to the field.
+    if ((await lastWrite.current) === false) return;
     if (!tidyName(typed) || (await form.submitForm())) onClose();
   }
 

@@ -59,7 +59,9 @@ export function useArchiveAndDelete(
     const loss = `This also deletes its ${withSubjects}${counted(total, "record")}, and cannot be undone.${alsoLost}`;
     const answer = await ask({
       title: `Delete ${label}?`,
-      message: archived ? loss : `${loss} Archiving keeps everything for History and Export.`,
+      message: archived
+        ? `This ${kind} is archived. ${loss}`
+        : `${loss} Archiving keeps everything for History and Export.`,
       answers: archived ? ["Delete"] : ["Archive instead", "Delete"],
       danger: "Delete",
     });

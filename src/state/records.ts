@@ -3,7 +3,6 @@ import type { Grouping } from "@desktally/core/export/file-name";
 import type { Roster } from "@desktally/core/roster";
 import { removeEntity } from "../db/edits";
 import { buildExport } from "../db/export";
-import { changeSeat, type SeatChange } from "../db/hand-ins";
 import {
   countRecords,
   lastCheckedDay,
@@ -13,6 +12,7 @@ import {
   type RecordFilter,
 } from "../db/records";
 import { openCheck, openHeldCheck } from "./check";
+import { startHandIns } from "./handIns";
 import type { Storage } from "./storage";
 
 export type { MoveLoss };
@@ -34,14 +34,7 @@ export function createRecordActions(storage: Storage) {
     remove: (record: CheckRecord) =>
       write((db) => removeEntity(db, "record", record.id), { syncs: true, outdates: [record] }),
 
-    /** Changes the seat in all of the records, or in none. */
-    changeSeat: (slots: Slot[], change: SeatChange) =>
-      write(
-        async (db) => {
-          for (const slot of slots) await changeSeat(db, slot, change);
-        },
-        { syncs: true, outdates: [...slots, "drafts"] },
-      ),
+    startHandIns: () => startHandIns(storage),
 
     list: (filter: RecordFilter) => read((db) => listRecords(db, filter)),
     count: (filter: RecordFilter) => read((db) => countRecords(db, filter)),

@@ -13,18 +13,26 @@ const pointOf = (seat) => ({
   pageY: Math.floor((seat - 1) / 6) * PITCH + 25 - scrolledBy,
 });
 
+const propsOfViewWith = (name) =>
+  screen.UNSAFE_root.find(({ props }) => props.onResponderStart && props[name]).props;
+
 /**
  * Calls the responder as React Native does. iOS targets each finger at its own seat, and Android
  * every finger at the first one's. Both send one copy of an event for each finger that changed.
  */
 const send = (handlers, touches) =>
   act(async () => {
-    const grid = screen.UNSAFE_root.find((node) => node.props.onResponderStart).props;
+    const responder = propsOfViewWith(
+      down.size > 1 ? "onStartShouldSetResponderCapture" : "onLayout",
+    );
     const targetOf = (touch) =>
       (Platform.OS === "android" ? ([...down.values()][0] ?? touch) : touch).seat;
     const changedTouches = touches.map((touch) => ({ ...touch, target: targetOf(touch) }));
     for (const touch of changedTouches) {
-      for (const handler of handlers) grid[handler]({ nativeEvent: { ...touch, changedTouches } });
+      for (const handler of handlers)
+        responder[handler]({
+          nativeEvent: { ...touch, changedTouches, touches: [...down.values()] },
+        });
     }
   });
 
@@ -36,7 +44,15 @@ function land(...seats) {
     down.set(seat, { seat, identifier, ...pointOf(seat) });
   }
   return send(
-    ["onResponderStart"],
+    // A second finger moves the responder from the grid to the screen.
+    down.size > 1
+      ? [
+          "onStartShouldSetResponderCapture",
+          "onResponderGrant",
+          "onResponderTerminate",
+          "onResponderStart",
+        ]
+      : ["onResponderStart"],
     seats.map((seat) => down.get(seat)),
   );
 }

@@ -8,6 +8,10 @@ import { activeSeats, seatNumbers, type Roster } from "./roster";
 const MAX_TYPED = 500;
 const RANGE_SIGNS = /[~〜至到]|から|\bto\b/gi;
 const SEAT_UNITS = /[號号番번]/g;
+/** Any other word may change the meaning, as "except" and "onwards" do. */
+const LABEL =
+  /^\s*(seats?( numbers?)?|roll|numbers?|nos?\.?|students|座號|座号|番号|번호)\s*(:|-\s)?/i;
+const AROUND = /^[\s"'“‘([#]+|[\s"'”’)\]]*[.。]?\s*$/g;
 const SEPARATORS = /[\s,;、،؛&]+/;
 
 export function writeRoll(roster: Roster): string {
@@ -19,15 +23,17 @@ export function writeRoll(roster: Roster): string {
     .join(", ");
 }
 
-/** Each number or range, less any label before the first and unit after the last. */
+/** Each number or range, less any label, unit or punctuation around it. */
 function partsOf(typed: string) {
-  const text = withPlainDigits(typed)
-    .replace(SEAT_UNITS, " ")
+  return withPlainDigits(typed)
     .replace(DASHES, "-")
+    .replace(LABEL, "")
+    .replace(SEAT_UNITS, " ")
+    .replace(AROUND, "")
     .replace(RANGE_SIGNS, "-")
-    .replace(/^\D*\p{L}\s*-\s/u, "")
-    .replace(/ *-+ */g, "-");
-  return /-?\d(.*\d)?-?/s.exec(text)?.[0].split(SEPARATORS) ?? [];
+    .replace(/ *-+ */g, "-")
+    .split(SEPARATORS)
+    .filter(Boolean);
 }
 
 function partProblem(part: string) {

@@ -1,4 +1,4 @@
-import { DASHES, withPlainDigits } from "./digits";
+import { DASHES, hasStrayNumeral, withPlainDigits } from "./digits";
 import { MAX_STUDENTS } from "./limits";
 
 export interface Roster {
@@ -20,14 +20,13 @@ export const activeSeats = ({ studentCount, vacantSeats }: Roster) =>
 
 export const countActive = (roster: Roster) => activeSeats(roster).length;
 
-/** What gives a number a second reading: -1, .5, a slip such as 3O or l5, and a numeral such as ² or 十. */
-const SECOND_READINGS = [/-\s*\d/, /(^|\s)[.,٫]\d/, /\b[a-z]\d|\d[a-z]\b/i, /[\p{No}\p{Nl}十百]/u];
+const NEGATIVE_OR_FRACTION = /-\s*\d|(^|\s)[.,٫]\d/;
 
 /** Reads a typed count, with any label or unit around it. Null unless it is one whole number in range. */
 export function parseStudentCount(typed: string): number | null {
   const text = withPlainDigits(typed).replace(DASHES, "-");
   const numbers = text.match(/\d+/g) ?? [];
-  if (numbers.length !== 1 || SECOND_READINGS.some((pattern) => pattern.test(text))) return null;
+  if (numbers.length !== 1 || NEGATIVE_OR_FRACTION.test(text) || hasStrayNumeral(text)) return null;
   const count = Number(numbers[0]);
   return count >= 1 && count <= MAX_STUDENTS ? count : null;
 }

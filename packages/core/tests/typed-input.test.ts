@@ -37,6 +37,11 @@ const REFUSALS = {
   "-1": "has no start",
   "1-30 except 5": "“except” is not a seat",
   "1-30.5": "not a seat",
+  "1-3O": "“1-3O” is not a seat",
+  "except 12, 27": "“except” is not a seat",
+  "1-12, 41+": "“41+” is not a seat",
+  "1-12, 41...": "not a seat",
+  "1-12, 41-52 24人": "“24人” is not a seat",
 };
 
 test.each([...new Set([...Object.keys(cases.roll.refused), ...Object.keys(REFUSALS)])])(
@@ -58,20 +63,22 @@ test.each([...cases.studentCount30, "Students: 30.", "(30)"])("the count %j is 3
   expect(parseStudentCount(typed)).toBe(30),
 );
 
-test.each(["−1", "٣٠٫٥", ".5", "3O", "l5", "3十"])("the count %j has no single reading", (typed) =>
-  expect(parseStudentCount(typed)).toBeNull(),
+test.each(["−1", "٣٠٫٥", ".5", "3O", "l5", "3十", "3oo", "3О", "二5"])(
+  "the count %j has no single reading",
+  (typed) => expect(parseStudentCount(typed)).toBeNull(),
 );
 
-test.each([...cases.pairingCode630546, "7B code 630546"])("the code %j is 630546", (typed) =>
-  expect(parseCode(typed)).toBe("630546"),
+test.each([...cases.pairingCode630546, "7B code 630546", "630 546 (7B)"])(
+  "the code %j is 630546",
+  (typed) => expect(parseCode(typed)).toBe("630546"),
 );
 
-test.each([...cases.recoveryKeyAround, "It is {key}.", "金鑰：{key}"])(
+test.each([...cases.recoveryKeyAround, "It is {key}.", "Key—{key}", "金鑰：{key}"])(
   "a key is found in %j",
   (around) => {
     const token = "0123456789ABCDEFGHJKMNPQRG";
     const key = formatRecoveryKey(token);
-    for (const typed of [token, key, key.replace("123", "١٢٣")])
+    for (const typed of [token, key, key.replaceAll("-", " "), key.replace("123", "١٢٣")])
       expect(parseRecoveryKey(around.replace("{key}", typed))).toBe(token);
     expect(parseRecoveryKey(`${key}\n${key.replace("0", "7")}`)).toBeNull();
   },

@@ -17,7 +17,7 @@ export const formatCode = (code: string) => `${code.slice(0, 3)} ${code.slice(3)
 export function parseCode(typed: string): string | null {
   const codes = withPlainDigits(typed)
     .replace(DASHES, "")
-    .split(/\p{L}+/u)
+    .split(/[\p{L}():]+/u)
     .map((part) => part.replace(/\D/g, ""))
     .filter((digits) => digits.length === 6);
   return codes.length === 1 ? codes[0]! : null;

@@ -7,6 +7,8 @@ import {
   type ViewStyle,
 } from "react-native";
 import { useCovers } from "../overlays/useCovers";
+import type { Spot } from "../touch/fingers";
+import { useFingerTarget } from "../touch/ThumbArea";
 
 interface Props extends Omit<PressableProps, "style" | "onPress"> {
   onPress: () => void;
@@ -19,15 +21,21 @@ interface Props extends Omit<PressableProps, "style" | "onPress"> {
 export function Touch({ style, role = "button", onPress, repeats, ...rest }: Props) {
   const covers = useCovers();
 
-  function press(event?: GestureResponderEvent) {
-    if (repeats || covers.claim(event?.nativeEvent)) onPress();
+  function press(spot: Partial<Spot> | undefined) {
+    if (repeats || covers.claim(spot)) onPress();
   }
+
+  // A finger that rests here while another works presses nothing.
+  const view = useFingerTarget((_, spot) =>
+    rest.disabled ? null : { press: () => press(spot), hold() {} },
+  );
 
   return (
     <Pressable
       role={role}
       {...rest}
-      onPress={press}
+      ref={view}
+      onPress={(event?: GestureResponderEvent) => press(event?.nativeEvent)}
       style={({ pressed }) => [style, pressed && pressedLook]}
     />
   );

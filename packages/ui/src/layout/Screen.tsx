@@ -1,8 +1,11 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useCovers } from "../overlays/useCovers";
 import { themed } from "../theme";
 import { size, space } from "../tokens";
+import { followFingers } from "../touch/fingers";
+import { FingersContext, ThumbArea } from "../touch/ThumbArea";
 import { useNewViewport, ViewportContext } from "./useViewport";
 
 interface Props {
@@ -14,15 +17,31 @@ interface Props {
   children?: ReactNode;
 }
 
+/** react-native-web offers a second finger to a view only if a view above it also takes part. */
+const declineTouch = () => false;
+
 export function Screen({ header, footer, list, children }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const { isCovered } = useCovers();
+  const [fingers] = useState(() => followFingers(isCovered));
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.ground}>
-      <View role="main" style={[styles.column, { paddingTop: top, paddingBottom: bottom }]}>
-        {header}
-        {list ? children : <Body>{children}</Body>}
-        {!!footer && <View style={styles.footer}>{footer}</View>}
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={styles.ground}
+      onStartShouldSetResponder={declineTouch}
+    >
+      <View
+        role="main"
+        {...fingers.screenHandlers}
+        style={[styles.column, { paddingTop: top, paddingBottom: bottom }]}
+      >
+        <FingersContext value={fingers}>
+          {header}
+          {list ? children : <Body>{children}</Body>}
+          {!!footer && <ThumbArea style={styles.footer}>{footer}</ThumbArea>}
+        </FingersContext>
       </View>
     </KeyboardAvoidingView>
   );
@@ -34,14 +53,16 @@ function Body({ children }: { children: ReactNode }) {
   const { frame, scroller, onScroll } = viewport;
   return (
     <View ref={frame} collapsable={false} style={styles.frame}>
-      <ScrollView
-        ref={scroller}
-        onScroll={onScroll}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.body}
-      >
-        <ViewportContext value={viewport}>{children}</ViewportContext>
-      </ScrollView>
+      <ThumbArea style={styles.frame}>
+        <ScrollView
+          ref={scroller}
+          onScroll={onScroll}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}
+        >
+          <ViewportContext value={viewport}>{children}</ViewportContext>
+        </ScrollView>
+      </ThumbArea>
     </View>
   );
 }

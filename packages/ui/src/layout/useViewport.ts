@@ -1,19 +1,7 @@
 import { createContext, createRef, useContext, useState } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView, View } from "react-native";
 import { space } from "../tokens";
-
-/** In the coordinates of a touch's `pageX` and `pageY`. */
-export interface Box {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-}
-
-export const boxOf = (view: View | null) =>
-  new Promise<Box>((resolve) =>
-    view?.measure((_x, _y, width, height, left, top) => resolve({ left, top, width, height })),
-  );
+import { boxOf } from "../touch/boxes";
 
 /** The part of a screen that scrolls. */
 function createViewport() {

@@ -1,3 +1,4 @@
+import { useLayoutEffect } from "react";
 import { ScrollView } from "react-native";
 import { Button } from "../controls/Button";
 import { Stack } from "../layout/Layout";
@@ -5,6 +6,7 @@ import { Text } from "../display/Text";
 import { themed } from "../theme";
 import { radius, space } from "../tokens";
 import { Entrance } from "./Entrance";
+import { useCovers } from "./useCovers";
 
 export interface Question<Answer extends string> {
   title: string;
@@ -32,6 +34,8 @@ export function Dialog<Answer extends string>({
   onAnswer,
 }: Props<Answer>) {
   const styles = useStyles();
+  const { coverScreenIfLate } = useCovers();
+  useLayoutEffect(() => coverScreenIfLate(), [coverScreenIfLate]);
   return (
     <Entrance style={styles.dialog}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

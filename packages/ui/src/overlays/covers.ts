@@ -1,16 +1,12 @@
 import { createContext } from "react";
 import { createStore } from "zustand";
+import type { Spot } from "../touch/fingers";
 
 const COVER_MS = 500;
 /** How long a finger stays down in a tap. */
 const TAP_MS = 150;
 /** Wider than a double tap strays, and short of the middle of the next control. */
 export const COVER_RADIUS = 28;
-
-interface Spot {
-  pageX: number;
-  pageY: number;
-}
 
 interface Cover {
   id: number;
@@ -49,10 +45,15 @@ export function createCovers() {
 
   return {
     store,
+    isCovered,
     /** A tap that lands on a cover must also lift from it. */
     outlastTap: (cover: Cover) => keepUp(cover, TAP_MS),
     /** For what opens by itself, under a thumb that was aiming at something else. */
     coverScreen: () => raise(null),
+    /** For what opens so long after the press that asked for it that the thumb has moved on. */
+    coverScreenIfLate() {
+      if (store.getState().covers.length === 0) raise(null);
+    },
     /** Covers the spot of a press. False if it was covered, as when a busy phone had yet to draw the cover. */
     claim({ pageX, pageY }: Partial<Spot> = {}) {
       // A keyboard or screen reader presses no spot.

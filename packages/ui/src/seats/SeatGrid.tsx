@@ -1,13 +1,12 @@
 import type { SeatsPerRow } from "@desktally/core/entities";
 import { seatNumbers } from "@desktally/core/roster";
 import { isOccupied, seatStates, type Seats } from "@desktally/core/seats";
-import { memo, useRef, useState } from "react";
+import { memo, useContext, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { boxOf, useViewport } from "../layout/useViewport";
 import { size } from "../tokens";
-import { gridHeight, isInside, planGrid, seatAt, type GridRow } from "./geometry";
+import { FingersContext, useFingerTarget } from "../touch/ThumbArea";
+import { gridHeight, planGrid, seatAt, type GridRow } from "./geometry";
 import { Seat } from "./Seat";
-import { useFingers } from "./useFingers";
 
 const TALLEST = 68;
 
@@ -28,30 +27,28 @@ export function SeatGrid({ seats, perRow, ...shared }: Props) {
   const { editsRoster, onPress, onHold } = shared;
   const [height, setHeight] = useState<number>();
   const [pressed, setPressed] = useState<number[]>([]);
-  const grid = useRef<View>(null);
-  const viewport = useViewport()!;
+  const { gridHandlers } = useContext(FingersContext)!;
   const plan = planGrid(seats, perRow, useWindowDimensions().width, !editsRoster);
   const heightAt = (rowHeight: number) => gridHeight(plan, editsRoster ? size.control : rowHeight);
 
-  const touchHandlers = useFingers({
-    onHold,
-    onPress: (seat) => onPress?.(seat),
-    onPressedChange: setPressed,
-    async findSeat(x, y) {
-      const [whole, shown] = await Promise.all([
-        boxOf(grid.current),
-        boxOf(viewport.frame.current),
-      ]);
-      // A second finger is reported wherever it lands, even on a footer that hides some rows.
-      const seat = isInside(shown, x, y) ? seatAt(plan, whole, x, y) : null;
-      return seat && (editsRoster || isOccupied(seats, seat)) ? seat : null;
+  const grid = useFingerTarget(
+    (box, { pageX, pageY }) => {
+      const seat = seatAt(plan, box, pageX, pageY);
+      if (!seat || !onPress || !(editsRoster || isOccupied(seats, seat))) return null;
+      return {
+        press: () => onPress(seat),
+        hold: onHold && (() => onHold(seat)),
+        setPressed: (now) =>
+          setPressed((all) => (now ? [...all, seat] : all.filter((other) => other !== seat))),
+      };
     },
-  });
+    { evenAlone: true },
+  );
 
   return (
     <View
       ref={grid}
-      {...(onPress && touchHandlers)}
+      {...(onPress && gridHandlers)}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || undefined)}
       style={[styles.grid, { height: heightAt(size.target), maxHeight: heightAt(TALLEST) }]}
     >

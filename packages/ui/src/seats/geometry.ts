@@ -1,6 +1,6 @@
 import type { SeatsPerRow } from "@desktally/core/entities";
 import { seatsIn, type Seats } from "@desktally/core/seats";
-import type { Box } from "../layout/useViewport";
+import type { Box } from "../touch/boxes";
 import { size, space } from "../tokens";
 
 export interface GridRow {
@@ -46,12 +46,8 @@ export function planGrid(
 export const gridHeight = ({ rows, gap }: GridPlan, rowHeight: number) =>
   rows.reduce((height, { thin }) => height + gap + (thin ? size.thinRow : rowHeight), -gap);
 
-export const isInside = (box: Box, x: number, y: number) =>
-  x >= box.left && x < box.left + box.width && y >= box.top && y < box.top + box.height;
-
-/** The seat at a point of the page, or null between and beside the seats. */
+/** The seat at a point of the page within the grid, or null between and beside the seats. */
 export function seatAt(plan: GridPlan, grid: Box, x: number, y: number): number | null {
-  if (!isInside(grid, x, y)) return null;
   const { rows, columns, gap } = plan;
   const columnPitch = (grid.width + gap) / columns;
   const column = Math.floor((x - grid.left) / columnPitch);

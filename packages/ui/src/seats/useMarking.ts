@@ -47,6 +47,7 @@ function createMarking({ initial, keep }: Options, toast: (text: string) => void
         frozen = false;
       }
     },
+    isFrozen: () => frozen,
     next: (seat: number) => replace(stepSeat(current(), seat, 1)),
     previous: (seat: number) => replace(stepSeat(current(), seat, -1)),
     markAll() {

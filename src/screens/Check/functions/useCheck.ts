@@ -23,8 +23,11 @@ export function useCheck(check: OpenCheck, title: string, date: Day) {
   const keepMarks = () => attempt(() => check.keep(marking.current()), "Could not keep the marks");
 
   const leave = useLeaveGuard(unsaved, async () => {
+    // A save is under way, which leaves or asks by itself.
+    if (marking.isFrozen()) return false;
     const answer = await ask(LEAVING);
-    if (answer === "Discard") return attempt(check.discard, "Could not discard the marks");
+    if (answer === "Discard")
+      return marking.whileFrozen(() => attempt(check.discard, "Could not discard the marks"));
     return answer === "Keep for later" && keepMarks();
   });
 

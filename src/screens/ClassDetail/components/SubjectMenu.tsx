@@ -1,3 +1,4 @@
+import { fullLabel } from "@desktally/core/labels";
 import { IconButton } from "@desktally/ui/controls/IconButton";
 import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { ReorderList } from "../../../components/ReorderList";
@@ -19,7 +20,7 @@ export function SubjectMenu({
   const reorder = () =>
     sheet("Reorder subjects", () => <ReorderList classId={subject.classId} />, { body: "rows" });
   const open = () =>
-    menu(subject.label, [
+    menu(fullLabel(subject), [
       { title: "Rename", icon: "create-outline", run: rename },
       canReorder && { title: "Reorder", icon: "swap-vertical", run: reorder },
       ...menuEntries,

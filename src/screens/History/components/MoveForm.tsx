@@ -1,5 +1,6 @@
 import { formatDay } from "@desktally/core/days";
 import { slotOf, type CheckRecord } from "@desktally/core/entities";
+import { fullLabel } from "@desktally/core/labels";
 import { describeScore } from "@desktally/core/phrases";
 import { Button } from "@desktally/ui/controls/Button";
 import { SheetBody } from "@desktally/ui/overlays/Sheet";
@@ -29,7 +30,8 @@ export function MoveForm({ record, onMoved }: { record: CheckRecord; onMoved: ()
   const attempt = useAttempt();
   const { subjects } = useClass(record.classId);
   const [to, setTo] = useState(slotOf(record));
-  const target = `${subjects.find(({ id }) => id === to.subjectId)?.label}, ${formatDay(to.date)}`;
+  const subject = subjects.find(({ id }) => id === to.subjectId);
+  const target = `${subject && fullLabel(subject)}, ${formatDay(to.date)}`;
 
   async function move(agreed?: MoveLoss): Promise<void> {
     const loss = await records.move(record, to, agreed);

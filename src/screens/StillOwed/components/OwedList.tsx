@@ -3,6 +3,7 @@ import { Empty } from "@desktally/ui/display/Empty";
 import { Text } from "@desktally/ui/display/Text";
 import { bodyLayout } from "@desktally/ui/layout/Screen";
 import { space } from "@desktally/ui/tokens";
+import { ThumbArea } from "@desktally/ui/touch/ThumbArea";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useSeatSheet } from "../../../components/SeatSheet";
 import type { OwedRow, SetHandedIn } from "../functions/useOwed";
@@ -63,27 +64,30 @@ export function OwedList({ classId, rows, ...shared }: Props) {
   }
 
   return (
-    <FlatList
-      data={rows}
-      keyExtractor={({ seat, status }) => `${status} ${seat}`}
-      renderItem={renderRow}
-      initialNumToRender={rowsInView(rows)}
-      maxToRenderPerBatch={rowsInView(rows)}
-      windowSize={7}
-      contentContainerStyle={bodyLayout}
-      ListEmptyComponent={
-        <Empty
-          icon="checkmark-done-outline"
-          tone="success"
-          title="Nothing is owed"
-          line="Seats saved as not submitted in this period appear here."
-        />
-      }
-    />
+    <ThumbArea style={styles.list}>
+      <FlatList
+        data={rows}
+        keyExtractor={({ seat, status }) => `${status} ${seat}`}
+        renderItem={renderRow}
+        initialNumToRender={rowsInView(rows)}
+        maxToRenderPerBatch={rowsInView(rows)}
+        windowSize={7}
+        contentContainerStyle={bodyLayout}
+        ListEmptyComponent={
+          <Empty
+            icon="checkmark-done-outline"
+            tone="success"
+            title="Nothing is owed"
+            line="Seats saved as not submitted in this period appear here."
+          />
+        }
+      />
+    </ThumbArea>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   hint: { paddingBottom: space.sm },
   excused: { paddingVertical: space.sm },
 });

@@ -6,7 +6,7 @@ import { Touch } from "@desktally/ui/controls/Touch";
 import { Card } from "@desktally/ui/display/Card";
 import { Inline } from "@desktally/ui/layout/Layout";
 import { space } from "@desktally/ui/tokens";
-import { memo } from "react";
+import { memo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { SeatTile } from "../../../components/SeatTile";
 import { useClasses } from "../../../hooks/useClasses";
@@ -38,6 +38,15 @@ export function SeatItemsCard({
 }: OwedRow & Shared & { onOpenSeat: () => void }) {
   const { seat, status, setHandedIn } = shared;
   const { subjects } = useClasses();
+  const open = records.filter(({ id }) => !tickedIds.includes(id));
+  const [tickedByAllIn, setTickedByAllIn] = useState<CheckRecord[]>([]);
+
+  /** With nothing left to tick, it takes back what it ticked itself, and nothing else. */
+  function allIn() {
+    if (open.length > 0) setHandedIn(seat, status, open, true);
+    else setHandedIn(seat, status, tickedByAllIn, false);
+    setTickedByAllIn(open);
+  }
   return (
     <Card style={styles.card}>
       <Touch aria-label={`Seat ${seat}`} onPress={onOpenSeat}>
@@ -58,7 +67,8 @@ export function SeatItemsCard({
             icon="checkmark-done"
             label="All in"
             aria-label={`All in, seat ${seat}`}
-            onPress={() => setHandedIn(seat, status, records, tickedIds.length < records.length)}
+            disabled={open.length === 0 && tickedByAllIn.length === 0}
+            onPress={allIn}
           />
         )}
       </Inline>

@@ -32,7 +32,7 @@ function beforeTicks(record: CheckRecord, ticks: Tick[]) {
 }
 
 export function useOwed(classRoom: ShownClass, today: Day, days: number) {
-  const { changeSeat } = useServices().records;
+  const [store] = useState(useServices().records.startHandIns);
   const { subjects } = useClasses();
   const attempt = useAttempt();
   const query = useRecords({ classId: classRoom.id, range: lastDays(days, today) });
@@ -63,12 +63,10 @@ export function useOwed(classRoom: ShownClass, today: Day, days: number) {
         ...earlier,
         ...items.map(({ id }) => ({ recordId: id, seat, status })),
       ]);
-      const done = HANDED_IN[status];
-      const change = handedIn ? { seat, from: status, to: done } : { seat, from: done, to: status };
       // A repeat finds the seat changed already, so no tap needs skipping.
-      void attempt(() => changeSeat(items, change), "Could not save", Symbol());
+      void attempt(() => store(seat, status, items, handedIn), "Could not save", Symbol());
     },
-    [attempt, changeSeat],
+    [attempt, store],
   );
 
   return { query, lists, setHandedIn };

@@ -1,0 +1,27 @@
+import type { Slot } from "@desktally/core/entities";
+import { HANDED_IN, type Outstanding } from "@desktally/core/owed";
+import type { Status } from "@desktally/core/seats";
+import { changeSeat } from "../db/hand-ins";
+import type { Storage } from "./storage";
+
+/** One round of ticking off. Each action changes the seat in all of its records, or in none. */
+export function startHandIns({ write }: Storage) {
+  /** The unsaved marks that hand-ins replaced, for taking those back. */
+  const replaced = new Map<string, Status | undefined>();
+  const keyOf = (seat: number, { subjectId, date }: Slot) => `${seat} ${subjectId} ${date}`;
+
+  return function setHandedIn(seat: number, status: Outstanding, slots: Slot[], handedIn: boolean) {
+    const done = HANDED_IN[status];
+    return write(
+      async (db) => {
+        for (const slot of slots) {
+          const key = keyOf(seat, slot);
+          if (handedIn)
+            replaced.set(key, await changeSeat(db, slot, { seat, from: status, to: done }));
+          else await changeSeat(db, slot, { seat, from: done, to: status }, replaced.get(key));
+        }
+      },
+      { syncs: true, outdates: [...slots, "drafts"] },
+    );
+  };
+}
