@@ -5,13 +5,15 @@ import { listDraftSlots, putDraft } from "../src/db/drafts";
 import { removeEntity } from "../src/db/edits";
 import { moveRecord } from "../src/db/records";
 import { putSettings } from "../src/db/settings";
+import { eraseDeletedChildren } from "../src/db/sync/deleted-children";
 import { openAccount } from "./support/account";
+import { dumpAccount } from "./support/backup";
 import { seedClass } from "./support/classes";
 import { later, recordsOf, syncInTurn, withTwoPhones } from "./support/pair";
 import { loseAnswer } from "./support/phone";
 
-let server, phone, tablet, slot, token;
-withTwoPhones((given) => ({ server, a: phone, b: tablet, slot, token } = given));
+let server, phone, tablet, slot, token, newPhone;
+withTwoPhones((given) => ({ server, a: phone, b: tablet, slot, token, newPhone } = given));
 
 const remove = (device, kind) =>
   device.write((db) =>
@@ -44,7 +46,7 @@ describe.each(["class", "subject"])("a %s", (kind) => {
       for (const device of [phone, tablet]) {
         expect(await device.holdings()).toEqual(whole);
         expect(await device.noticeFacts()).toMatchObject([
-          { about: "parentKept", kind, deletedHere: device === tablet },
+          { about: "parentKept", kind, deleted: device === tablet ? "here" : "elsewhere" },
         ]);
       }
       expect(await phone.read(listDraftSlots)).toHaveLength(1);
@@ -141,4 +143,64 @@ test("a deletion that saw one of two saves made in the same millisecond does not
   await remove(tablet, "subject");
   await syncInTurn(phone, tablet);
   expect(await recordsOf(tablet)).toMatchObject([{ seats: "llll" }, { seats: "ssnn" }]);
+});
+
+test("a class that is kept has the records and corrections that only its deleter held", async () => {
+  await phone.save(slot, "nnnn");
+  await syncInTurn(phone, tablet);
+  await tablet.save(slot, "ssss");
+  await tablet.save({ ...slot, date: "2025-03-05" }, "llll");
+  await syncInTurn(tablet);
+  await remove(tablet, "class");
+  await phone.save({ ...slot, date: "2025-03-06" }, "eeee");
+  await syncInTurn(tablet, phone, tablet, phone);
+  for (const device of [phone, tablet])
+    expect((await recordsOf(device)).map(({ seats }) => seats)).toEqual(["eeee", "llll", "ssss"]);
+});
+
+test("a new phone's copy of an unseen record keeps its class, when the server has lost that record", async () => {
+  const restore = await dumpAccount(server, token);
+  await remove(tablet, "class");
+  await phone.save(slot, "ssss");
+  const successor = await newPhone(token);
+  await syncInTurn(phone, successor);
+  await restore();
+  await syncInTurn(tablet, successor, tablet);
+  expect(await recordsOf(tablet)).toMatchObject([{ seats: "ssss" }]);
+});
+
+test("a class that both devices delete goes, if one of them had seen everything", async () => {
+  await remove(tablet, "class");
+  await phone.save(slot, "ssss");
+  await syncInTurn(phone);
+  await remove(phone, "class");
+  await syncInTurn(tablet, phone, tablet);
+  expect([await recordsOf(tablet), await liveOnServer()]).toEqual([[], []]);
+});
+
+test("a copy from more edits ago than are remembered does not bring a record back", async () => {
+  await tablet.save(slot, "nnnn");
+  await syncInTurn(tablet, phone);
+  for (let edit = 0; edit < 60; edit++) await phone.save(slot, edit % 2 ? "snnn" : "lnnn");
+  await syncInTurn(phone);
+  await remove(phone, "record");
+  await syncInTurn(phone, tablet, phone);
+  expect([await recordsOf(phone), await recordsOf(tablet), await tablet.notices()]).toEqual([
+    [],
+    [],
+    [],
+  ]);
+});
+
+test("what a deletion set aside on its device is erased after 30 days", async () => {
+  await remove(phone, "class");
+  for (const [days, rows] of [
+    [29, 1],
+    [31, 0],
+  ]) {
+    await later(days * 86_400_000, () => phone.write(eraseDeletedChildren));
+    expect(phone.sqlite.raw.exec("select count(*) from deleted_children")[0].values).toEqual([
+      [rows],
+    ]);
+  }
 });

@@ -1,8 +1,8 @@
-import type { Kind, ListedKind } from "@desktally/core/entities";
+import { KINDS, type Kind, type ListedKind } from "@desktally/core/entities";
 import type { Item } from "@desktally/core/sync/items";
 import { eq, inArray, or, type SQL } from "drizzle-orm";
 import type { Db } from "./database";
-import { findRows } from "./rows";
+import { findRows, putRows } from "./rows";
 import { classes, drafts, records, subjects, versions } from "./schema";
 
 export const TABLES = { class: classes, subject: subjects, record: records };
@@ -55,6 +55,13 @@ export const loadFamily = async (db: Db, kind: ListedKind, id: string) =>
       .from(versions)
       .where(isInFamily(db, kind, id)),
   );
+
+export async function putContents(db: Db, items: Item[]) {
+  for (const kind of KINDS) {
+    const contents = items.flatMap((item) => (item.kind === kind && item.content) || []);
+    await putRows(db, TABLES[kind], contents);
+  }
+}
 
 /** Removes an entity's content. Its children go without tombstones, since its own speaks for them. */
 export async function dropContent(db: Db, kind: Kind, id: string) {

@@ -8,6 +8,7 @@ import type { Db } from "./database";
 import { findRow, putRows } from "./rows";
 import { versions } from "./schema";
 import { newVersionTime } from "./clock";
+import { setChildrenAside } from "./sync/deleted-children";
 
 // Every change that the teacher makes to a class, subject or record passes through this file.
 
@@ -68,7 +69,11 @@ export async function removeEntity(db: Db, kind: Kind, id: string) {
   const last = await findRow(db, versions, id);
   if (!last || last.deleted) return;
   const tombstone = { ...(await nextVersion(db, kind, id, last)), deleted: true };
-  if (kind !== "record") Object.assign(tombstone, memoryOf(await loadFamily(db, kind, id)));
+  if (kind !== "record") {
+    const family = await loadFamily(db, kind, id);
+    Object.assign(tombstone, memoryOf(family), { editedAt: { deleted: tombstone.updatedAt } });
+    await setChildrenAside(db, id, family);
+  }
   await dropContent(db, kind, id);
   await putRows(db, versions, [tombstone]);
 }

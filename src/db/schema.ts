@@ -1,5 +1,5 @@
 import { CLASS_COLOURS, KINDS, SOURCES, type SeatsPerRow } from "@desktally/core/entities";
-import type { Lineage } from "@desktally/core/sync/items";
+import type { Item, Lineage } from "@desktally/core/sync/items";
 import type { NoticeFacts } from "../types/notices";
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
@@ -85,6 +85,13 @@ export const versions = sqliteTable(
 export const expectedTotals = sqliteTable("expected_totals", {
   count: integer("count").notNull(),
   checksum: integer("checksum").notNull(),
+});
+
+/** What was under a class or subject that this device deleted, in case another overrules that. */
+export const deletedChildren = sqliteTable("deleted_children", {
+  id: id(),
+  items: text("items", { mode: "json" }).$type<(Item & { madeHere: boolean })[]>().notNull(),
+  deletedAt: integer("deleted_at").notNull(),
 });
 
 export const settings = sqliteTable("settings", { id: id(), value: text("value").notNull() });

@@ -1,6 +1,7 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { createClient } from "../api/client";
 import { openDatabase } from "../db/database";
+import { eraseDeletedChildren } from "../db/sync/deleted-children";
 import type { Device } from "../types/device";
 import { createClassActions } from "./classes";
 import { createPairing } from "./pairing";
@@ -28,6 +29,8 @@ export async function openServices(device: Device, queries: QueryClient) {
       void sync?.request();
     };
     wake();
+    // What cannot be erased now is erased at the next launch.
+    if (sync) storage.write(eraseDeletedChildren, { syncs: false, outdates: [] }).catch(() => {});
     const stopWaking = onWake(wake);
     const unsubscribe = storage.edits.subscribe(() => sync?.request());
     const stopPairing = pairing?.follow();

@@ -2,6 +2,8 @@ import type { ListedKind, Slot } from "@desktally/core/entities";
 import type { Seats } from "@desktally/core/seats";
 import type { EditableValues } from "@desktally/core/sync/fields";
 
+export type DeletedWhere = "here" | "elsewhere" | "beforeUpdate";
+
 /** What sync has to tell the teacher. `names` are the class's, then any subject's, as they were. */
 export type NoticeFacts =
   /** Two devices saved one record. `kept` is null if the newer save has been deleted since. */
@@ -23,7 +25,7 @@ export type NoticeFacts =
       lost: EditableValues;
     }
   /** A class or subject was deleted by a device that had not seen all of it. */
-  | { about: "parentKept"; names: string[]; kind: ListedKind; deletedHere: boolean }
+  | { about: "parentKept"; names: string[]; kind: ListedKind; deleted: DeletedWhere }
   /** Joining a cloud copy left these names on two classes, or two subjects of one class. */
   | { about: "twins"; names: string[] }
   /** Stored as a sentence, by 1.0.0. */

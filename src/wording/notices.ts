@@ -11,6 +11,12 @@ import { writeRoll } from "@desktally/core/roll";
 import type { EditableValues } from "@desktally/core/sync/fields";
 import type { NoticeFacts } from "../types/notices";
 
+const KEPT_BECAUSE = {
+  here: "another device has work in it that this one had not seen when you deleted it",
+  elsewhere: "another device deleted it without having seen all the work in it",
+  beforeUpdate: "its deletion had not synced when DeskTally was updated",
+};
+
 function describeValue({
   name,
   archived,
@@ -49,12 +55,8 @@ export function describeNotice(facts: NoticeFacts): string {
       return `${dotted(titleOf(...facts.names), formatDay(facts.slot.date))} is still there. Another device saved it, and this one had not seen that when you deleted or moved it.`;
     case "fieldConflict":
       return `${describeConflict(titleOf(...facts.names), facts.keptHere)} That is ${describeValue(facts.kept)} instead of ${describeValue(facts.lost)}.`;
-    case "parentKept": {
-      const why = facts.deletedHere
-        ? "another device has work in it that this one had not seen when you deleted it"
-        : "another device deleted it without having seen all the work in it";
-      return `The ${facts.kind} ${titleOf(...facts.names)} was kept, because ${why}. Delete it again if it should go.`;
-    }
+    case "parentKept":
+      return `The ${facts.kind} ${titleOf(...facts.names)} was kept, because ${KEPT_BECAUSE[facts.deleted]}. Delete it again if it should go.`;
     case "twins":
       return `After joining the cloud copy, more than one class or subject is called ${listNames(facts.names)}. Each keeps its own records, and you can rename or archive either.`;
     case "other":

@@ -99,13 +99,15 @@ function mixSeats(count: Seats, saved: Seats, takesCount: (seat: number) => bool
   return packSeats(seats.map((seat) => stateAt(taken.includes(seat) ? count : saved, seat)));
 }
 
-/** A count on the roster of a record that was saved after the count began. No mark of either is dropped. */
-export const onSavedRoster = (count: Seats, saved: Seats) =>
-  mixSeats(
-    count,
-    saved,
-    (seat) => isMark(stateAt(count, seat)) || (isOccupied(count, seat) && isOccupied(saved, seat)),
-  );
+/** A count with the seats that a saved record has gained, less any blank one that it and the class have lost. */
+export function withSavedSeats(count: Seats, saved: Seats, roster: Roster) {
+  const current = blankSeats(roster);
+  return mixSeats(count, saved, (seat) => {
+    if (stateAt(count, seat) !== "notSubmitted") return isOccupied(count, seat);
+    return isOccupied(saved, seat) || isOccupied(current, seat);
+  });
+}
 
-export const fillBlanks = (count: Seats, saved: Seats) =>
-  mixSeats(count, saved, (seat) => isMark(stateAt(count, seat)));
+/** A count whose blank seats have the saved record's marks. */
+export const fillBlanks = (count: Seats, saved: Seats): Seats =>
+  count.replace(/n/g, (blank, at: number) => (isOccupied(saved, at + 1) ? saved[at]! : blank));

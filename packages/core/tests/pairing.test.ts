@@ -123,6 +123,15 @@ test("a count that could not be stored gets no ack, and can be sent again", asyn
   expect(await helper.submit(marksOf("svl"))).toMatchObject([{ type: "ack" }]);
 });
 
+test("a count that is still being stored when the session is cancelled is not left waiting for room", async () => {
+  const { teacher, helper } = approvedPair();
+  teacher.keep.mockRejectedValueOnce(new Error("The session has ended."));
+  const submitting = helper.submit(marksOf("svl"));
+  teacher.close("cancelled");
+  await submitting;
+  expect([teacher.keep.mock.calls.length, teacher.view.hasUnstoredCount]).toEqual([1, false]);
+});
+
 test("without approval a helper learns nothing and cannot submit", async () => {
   const teacher = teacherWith();
   const helper = freeHelper(teacher);

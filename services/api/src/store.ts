@@ -13,6 +13,7 @@ export interface Change {
 export interface LockedAccount {
   lastCursor: number;
   totals: Totals;
+  /** A parent's tombstone may come without its `seen` and `outranked`. */
   find(ids: string[]): Promise<StoredItem[]>;
   /** The subjects and records under any of these classes and subjects. */
   childrenOf(ids: string[]): Promise<StoredItem[]>;

@@ -1,10 +1,10 @@
-import { KINDS } from "@desktally/core/entities";
 import { isListed, type Item } from "@desktally/core/sync/items";
 import { lineageOf } from "@desktally/core/sync/lineage";
-import { dropContent, TABLES, withContents, type Version } from "../contents";
+import { dropContent, putContents, withContents, type Version } from "../contents";
 import type { Db } from "../database";
 import { putRows } from "../rows";
 import { versions } from "../schema";
+import { bringChildrenBack } from "./deleted-children";
 import { noteLoss } from "./notices";
 import { hearOfOverruling } from "./overruling";
 
@@ -33,10 +33,7 @@ export async function adoptItems(db: Db, items: Item[], own: Map<string, Version
     if (isListed(theirs)) await hearOfOverruling(db, ours, theirs);
   }
 
-  for (const kind of KINDS) {
-    const contents = items.flatMap((item) => (item.kind === kind && item.content) || []);
-    await putRows(db, TABLES[kind], contents);
-  }
+  await putContents(db, items);
   await putRows(
     db,
     versions,
@@ -44,5 +41,6 @@ export async function adoptItems(db: Db, items: Item[], own: Map<string, Version
   );
   for (const { kind, id, content } of items) {
     if (!content) await dropContent(db, kind, id);
+    else if (kind !== "record" && own.get(id)?.deleted) await bringChildrenBack(db, id);
   }
 }

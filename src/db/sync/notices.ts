@@ -2,9 +2,9 @@ import { isActive, slotOf } from "@desktally/core/entities";
 import { repeatedNames } from "@desktally/core/names";
 import { compareFields, differingFields, editTimeOf, valuesOf } from "@desktally/core/sync/fields";
 import { isListed, type FieldName, type Item, type ListedItem } from "@desktally/core/sync/items";
-import { hasSeen } from "@desktally/core/sync/lineage";
+import { knowinglyReplaces } from "@desktally/core/sync/lineage";
 import { eq } from "drizzle-orm";
-import type { NoticeFacts } from "../../types/notices";
+import type { DeletedWhere, NoticeFacts } from "../../types/notices";
 import { listClassesAndSubjects } from "../classes";
 import type { OwnItem } from "../contents";
 import type { Db } from "../database";
@@ -58,7 +58,7 @@ export async function noteLoss(db: Db, ours: OwnItem, theirs: Item) {
     await noteFields(db, lost, theirs, ours, false);
   }
   if (ours.kind !== "record") return;
-  if (ours.updatedAt !== theirs.updatedAt && hasSeen(theirs, ours.updatedAt)) return;
+  if (knowinglyReplaces(theirs, ours)) return;
 
   const kept = theirs.kind === "record" ? theirs.content : null;
   const record = ours.content ?? kept;
@@ -101,12 +101,12 @@ export async function noteWin(db: Db, ours: OwnItem, theirs: Item) {
   });
 }
 
-export async function noteKept(db: Db, { kind, content }: ListedItem, deletedHere: boolean) {
+export async function noteKept(db: Db, { kind, content }: ListedItem, deleted: DeletedWhere) {
   await addNotice(db, {
     about: "parentKept",
     names: await namesOf(db, content),
     kind,
-    deletedHere,
+    deleted,
   });
 }
 

@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, min, type SQL } from "drizzle-orm";
+import { and, count, eq, inArray, min, ne, type SQL } from "drizzle-orm";
 import { withContents, type Version } from "../contents";
 import type { Db } from "../database";
 import { findRows } from "../rows";
@@ -29,6 +29,13 @@ export async function summariseUnsynced(db: Db) {
     .from(versions)
     .where(isUnsynced);
   return row!;
+}
+
+export async function isDeletingParent(db: Db) {
+  const tombstones = and(isUnsynced, eq(versions.deleted, true), ne(versions.kind, "record"));
+  return (
+    (await db.select({ id: versions.id }).from(versions).where(tombstones).limit(1)).length > 0
+  );
 }
 
 export async function loadUnsynced(db: Db, ids: string[]) {

@@ -17,6 +17,18 @@ async function spareDrafts(db: Db, { kind, id }: ListedItem) {
   await db.update(drafts).set({ spared: true }).where(isDraftUnder(kind, id));
 }
 
+/** A tombstone from 1.0.0 does not say what was under it. */
+const listsChildren = (tombstone: Item) => tombstone.editedAt.deleted !== undefined;
+
+async function wouldTakeUnseenWork(db: Db, tombstone: Item, parent: ListedItem, family: OwnItem[]) {
+  const work = listsChildren(tombstone) ? family : family.filter(({ madeHere }) => madeHere);
+  if (missesWork(tombstone, work)) return true;
+  const overruledAt = parent.editedAt.deleted;
+  const wasTold = overruledAt === undefined || accountsFor(tombstone, overruledAt);
+  const unsaved = await db.select().from(drafts).where(isDraftUnder(parent.kind, parent.id));
+  return unsaved.some(({ spared }) => !spared || !wasTold);
+}
+
 /** Keeps a class or subject against the server's tombstone if there is cause, and says whether it did. */
 export async function keepAgainst(db: Db, kind: ListedKind, tombstone: Item): Promise<boolean> {
   const { id } = tombstone;
@@ -26,17 +38,14 @@ export async function keepAgainst(db: Db, kind: ListedKind, tombstone: Item): Pr
 
   let version = { ...parent, serverUpdatedAt: tombstone.updatedAt };
   if (!supersedes(parent, tombstone)) {
-    const unsaved = await db.select().from(drafts).where(isDraftUnder(kind, id));
-    const ownWork = family.filter(({ madeHere }) => madeHere);
-    const hasCause = missesWork(tombstone, ownWork) || unsaved.some(({ spared }) => !spared);
-    if (!hasCause || !isListed(parent)) {
-      for (const item of ownWork) await noteLoss(db, item, tombstone);
+    if (!isListed(parent) || !(await wouldTakeUnseenWork(db, tombstone, parent, family))) {
+      for (const item of family) await noteLoss(db, item, tombstone);
       return false;
     }
     const overruling = lineageOf(overrule(tombstone, parent, await newVersionTime(db)));
     version = { ...version, ...overruling, madeHere: true };
     await spareDrafts(db, parent);
-    await noteKept(db, parent, false);
+    await noteKept(db, parent, "elsewhere");
   }
 
   // The server has dropped the children, so they all go to it again.
@@ -60,5 +69,7 @@ export async function hearOfOverruling(db: Db, ours: OwnItem, theirs: ListedItem
     return;
   await spareDrafts(db, theirs);
   const family = await loadFamily(db, theirs.kind, theirs.id);
-  if (family.some(({ madeHere }) => madeHere)) await noteKept(db, theirs, ours.deleted);
+  if (!family.some(({ madeHere }) => madeHere)) return;
+  const ownDeletion = listsChildren(ours) ? "here" : "beforeUpdate";
+  await noteKept(db, theirs, ours.deleted ? ownDeletion : "elsewhere");
 }

@@ -5,10 +5,10 @@ import type { Version } from "../contents";
 import type { Db } from "../database";
 import { findRows, putRows } from "../rows";
 import { versions } from "../schema";
-import { getSetting, putSettings } from "../settings";
+import { putSettings } from "../settings";
 import { adoptItems } from "./adopt";
 import { keepAgainst } from "./overruling";
-import { beginRestore, finishRestore, matchesServer } from "./restore";
+import { compareWithServer } from "./restore";
 
 /** This device's version, once it knows that the server holds `theirs` and does not take it. */
 function beside(own: Version, theirs: Item): Version {
@@ -51,7 +51,6 @@ export async function storePulledPage(db: Db, items: Item[], { next, more, total
 
   await putSettings(db, { cursor: next });
   if (more) await putSettings(db, { restoring: true });
-  else if (!totals || !(await matchesServer(db, totals))) await beginRestore(db);
-  else if (await getSetting(db, "restoring")) await finishRestore(db);
+  else await compareWithServer(db, totals!);
   return taken > 0 || ordinary.length < items.length;
 }

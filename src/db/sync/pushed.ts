@@ -54,7 +54,7 @@ export async function storePushResult(db: Db, sent: OwnItem[], result: PushResul
 
     if (rival) {
       // A parent's tombstone is left to the pull, which brings it with what it had seen.
-      if (!isParentTombstone(rival)) theirs.push(rival);
+      if (!isParentTombstone(rival) || isParentTombstone(item)) theirs.push(rival);
     } else if (result.rejected.some(({ id, clockAhead }) => id === item.id && clockAhead)) {
       changed.push(redated(item, Date.parse(result.serverTime) + index));
     } else {

@@ -4,13 +4,19 @@ import type { Db } from "../database";
 import { expectedTotals, versions } from "../schema";
 import { getSetting, putSettings } from "../settings";
 import { noteTwins } from "./notices";
-import { sendAgain } from "./outbox";
+import { isDeletingParent, sendAgain } from "./outbox";
 
 // A restore fetches the whole account, and then sends whatever the server turned out to lack.
 
-export async function matchesServer(db: Db, totals: Totals) {
+/** Follows the last page of a pull. */
+export async function compareWithServer(db: Db, totals: Totals) {
   const [expected] = await db.select().from(expectedTotals);
-  return expected!.count === totals.count && expected!.checksum === totals.checksum;
+  if (expected!.count === totals.count && expected!.checksum === totals.checksum) {
+    if (await getSetting(db, "restoring")) await finishRestore(db);
+    return;
+  }
+  // The children of a class that was just deleted here are gone before the server knows.
+  if (!(await isDeletingParent(db))) await beginRestore(db);
 }
 
 export async function beginRestore(db: Db) {
@@ -18,7 +24,7 @@ export async function beginRestore(db: Db) {
   await putSettings(db, { cursor: null, restoring: true });
 }
 
-export async function finishRestore(db: Db) {
+async function finishRestore(db: Db) {
   await sendAgain(db, isNull(versions.serverUpdatedAt));
   if (await getSetting(db, "justJoined")) await noteTwins(db);
   await putSettings(db, { restoring: false, justJoined: false });

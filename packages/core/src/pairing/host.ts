@@ -171,7 +171,8 @@ export function createHost({
       hasUnstoredCount = false;
       say(from, { type: "ack", payload: {} });
     } catch {
-      hasUnstoredCount = true;
+      // The session may have been cancelled meanwhile.
+      hasUnstoredCount = arrived !== null;
     }
     storing = false;
     report();

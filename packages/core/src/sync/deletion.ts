@@ -4,10 +4,10 @@ import { ancestry, remember, REMEMBERED_BY_DELETION, versionAfter } from "./line
 
 // Deleting a class or subject removes only what its device had seen.
 
-/** The saves and edits that an item holds. Its place in a list is not worth keeping it for. */
+/** The saves and edits that an item holds. A reorder or an overruled deletion is not worth keeping it for. */
 function workIn(item: Item): number[] {
   if (!isListed(item)) return [item.updatedAt];
-  const { order: _order, ...others } = unchangedEditTimes(item);
+  const { order: _order, deleted: _deleted, ...others } = unchangedEditTimes(item);
   return Object.values(others);
 }
 

@@ -1,6 +1,6 @@
 import type { ClassRoom, Subject } from "../entities";
 import { FIELD_NAMES, type FieldName, type Lineage, type ListedItem } from "./items";
-import { accountsFor } from "./lineage";
+import { accountsFor, mayHaveForgotten } from "./lineage";
 
 type Listed = ClassRoom | Subject;
 /** The properties of a class or subject that the teacher can change. */
@@ -45,13 +45,16 @@ export function unchangedEditTimes(before: ListedItem, after: Listed = before.co
   return times;
 }
 
+const isNewsTo = (version: Lineage, time: number) =>
+  !accountsFor(version, time) && !mayHaveForgotten(version, time);
+
 /** For each field that differs: whether `pushed` has the value to keep, and whether both changed it. */
 export function compareFields(stored: ListedItem, pushed: ListedItem) {
   return differingFields(stored.content, pushed.content).map((field) => {
     const storedTime = editTimeOf(stored, field);
     const pushedTime = editTimeOf(pushed, field);
-    const serverChanged = !accountsFor(pushed, storedTime);
-    const deviceChanged = !accountsFor(stored, pushedTime);
+    const serverChanged = isNewsTo(pushed, storedTime);
+    const deviceChanged = isNewsTo(stored, pushedTime);
     const pushedWins = serverChanged === deviceChanged ? pushedTime > storedTime : deviceChanged;
     return { field, pushedWins, conflict: serverChanged && deviceChanged };
   });

@@ -1,6 +1,6 @@
 import type { Entities, Kind } from "../entities";
 
-/** The parts of a class or subject that merge separately. `deleted` is set by overruling a deletion. */
+/** The parts of a class or subject that merge separately. `deleted` is set by a deletion or its overruling. */
 export const FIELD_NAMES = [
   "name",
   "order",

@@ -1,6 +1,5 @@
-import type { Lineage } from "./items";
+import { isUnchangedCopy, type Lineage } from "./items";
 
-/** Forgetting an older version can raise a needless conflict, but cannot hide one. */
 export const REMEMBERED_VERSIONS = 50;
 /** A parent's tombstone has room for ten years of twelve subjects, twice over. */
 export const REMEMBERED_BY_DELETION = 50_000;
@@ -38,9 +37,23 @@ export const hasSeen = (version: Lineage, time: number) =>
 export const accountsFor = (version: Lineage, time: number) =>
   hasSeen(version, time) || version.outranked.includes(time);
 
+/** Whether a time is before all that a version has room to remember. */
+export const mayHaveForgotten = ({ seen }: Lineage, time: number) =>
+  seen.length === REMEMBERED_VERSIONS && seen.every((remembered) => remembered > time);
+
 /** Whether `later` has taken the place of `earlier`, whatever their clocks said. */
-export const supersedes = (later: Lineage, earlier: Lineage) =>
-  later.updatedAt !== earlier.updatedAt && accountsFor(later, earlier.updatedAt);
+export function supersedes(later: Lineage, earlier: Lineage): boolean {
+  const time = earlier.updatedAt;
+  if (later.updatedAt === time) return false;
+  // An edit that was never sent cannot be one of the forgotten, however old it is.
+  return accountsFor(later, time) || (isUnchangedCopy(earlier) && mayHaveForgotten(later, time));
+}
+
+/** The same, and not by winning a conflict. */
+export function knowinglyReplaces(later: Lineage, earlier: Lineage): boolean {
+  const time = earlier.updatedAt;
+  return supersedes(later, earlier) && (hasSeen(later, time) || !later.outranked.includes(time));
+}
 
 /** Each time once, at its last place, and only the last `limit` of them. */
 export const remember = (times: number[], limit = REMEMBERED_VERSIONS) =>

@@ -1,7 +1,15 @@
-import { missesWork, overrule } from "./deletion";
+import { memoryOf, missesWork, overrule } from "./deletion";
 import { compareFields, differingFields, editTimeOf, unchangedEditTimes, valuesOf } from "./fields";
 import { isListed, isParentTombstone, isUnchangedCopy, type Item, type ListedItem } from "./items";
-import { accountsFor, ancestry, hasSeen, remember, supersedes, versionAfter } from "./lineage";
+import {
+  accountsFor,
+  ancestry,
+  hasSeen,
+  knowinglyReplaces,
+  remember,
+  supersedes,
+  versionAfter,
+} from "./lineage";
 
 /** An item on the server. `beaten` is the version that it beat, for a device whose answer was lost. */
 export type StoredItem = Item & { beaten?: Item };
@@ -49,7 +57,7 @@ function repeatedPush({ stored, pushed, unheard }: Meeting): Verdict | undefined
 
 function outdatedCopy({ stored, pushed }: Meeting): Verdict | undefined {
   if (!supersedes(stored, pushed)) return;
-  return { kept: "server", conflict: !hasSeen(stored, pushed.updatedAt), rival: stored };
+  return { kept: "server", conflict: !knowinglyReplaces(stored, pushed), rival: stored };
 }
 
 function parentDeletion({ stored, pushed, children, now }: Meeting): Verdict | undefined {
@@ -58,7 +66,9 @@ function parentDeletion({ stored, pushed, children, now }: Meeting): Verdict | u
     const next = overrule(pushed, stored, now);
     return { kept: "server", conflict: true, rival: next, next };
   }
-  return { kept: "device", conflict: false, rival: stored, next: pushed };
+  // The server may know of earlier versions than the device did, and another device may still hold them.
+  const next = { ...pushed, ...memoryOf([pushed, stored, ...children]) };
+  return { kept: "device", conflict: false, rival: stored, next };
 }
 
 /** The children are gone from the server, so only a device that holds them can bring the parent back. */

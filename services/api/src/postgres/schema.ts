@@ -33,6 +33,11 @@ export const items = pgTable(
     id: uuid("id").notNull(),
     cursor: milliseconds("stamp"),
     item: json("item").$type<StoredItem>().notNull(),
+    /**
+     * A parent tombstone's long lists as JSON, which only a pull needs, or else empty. With no default,
+     * a 1.0.0 process that is still running cannot write, and so cannot falsify the checksum.
+     */
+    memory: text("memory").notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.accountId, table.id] }),

@@ -1,12 +1,24 @@
+import { isParentTombstone } from "@desktally/core/sync/items";
 import type { StoredItem } from "@desktally/core/sync/merge";
 import { and, eq, gt, sql } from "drizzle-orm";
 import type { NodePgDatabase } from "drizzle-orm/node-postgres";
-import type { LockedAccount, SyncStore } from "../store";
+import type { Change, LockedAccount, SyncStore } from "../store";
 import type { Connection } from "./connection";
 import { accounts, items } from "./schema";
 
 /** A class's tombstone can be large, so a page also ends once it is this big. */
 const PAGE_BYTES = 2 * 1024 * 1024;
+
+function rowOf({ cursor, item }: Change) {
+  const { id, seen, outranked } = item;
+  if (!isParentTombstone(item)) return { id, cursor, item, memory: "" };
+  return {
+    id,
+    cursor,
+    item: { ...item, seen: [], outranked: [] },
+    memory: JSON.stringify({ seen, outranked }),
+  };
+}
 
 export const postgresSync = ({ db, transaction }: Connection): SyncStore => ({
   async addAccount(id, tokenDigest) {
@@ -36,14 +48,15 @@ export const postgresSync = ({ db, transaction }: Connection): SyncStore => ({
     }),
 
   async readPage(accountId, { since, limit, kind }) {
-    const size = sql`pg_column_size(${items.item})`;
+    const size = sql`octet_length(${items.memory})`;
     const bytesBefore = sql`sum(${size}) over (order by ${items.cursor}) - ${size}`;
     const page = db
       .select({
         cursor: items.cursor,
-        item: sql<StoredItem | null>`case when ${bytesBefore} < ${PAGE_BYTES} then ${items.item} end`.as(
-          "item",
-        ),
+        item: items.item,
+        memory: sql<
+          string | null
+        >`case when ${bytesBefore} < ${PAGE_BYTES} then ${items.memory} end`.as("memory"),
       })
       .from(items)
       .where(
@@ -62,6 +75,7 @@ export const postgresSync = ({ db, transaction }: Connection): SyncStore => ({
         totals: { count: accounts.count, checksum: accounts.checksum },
         cursor: page.cursor,
         item: page.item,
+        memory: page.memory,
       })
       .from(accounts)
       .leftJoin(page, sql`true`)
@@ -69,9 +83,10 @@ export const postgresSync = ({ db, transaction }: Connection): SyncStore => ({
       .orderBy(page.cursor);
     if (!rows[0]) return undefined;
 
-    const changes = rows
-      .slice(0, limit)
-      .flatMap(({ cursor, item }) => (cursor && item ? { cursor, item } : []));
+    const changes = rows.slice(0, limit).flatMap(({ cursor, item, memory }) => {
+      if (cursor === null || item === null || memory === null) return [];
+      return { cursor, item: memory ? ({ ...item, ...JSON.parse(memory) } as StoredItem) : item };
+    });
     const more = changes.length > 0 && rows.length > changes.length;
     return { changes, more, totals: rows[0].totals };
   },
@@ -106,15 +121,19 @@ const locked = (
   },
 
   async write(changes, removedIds, totals) {
-    const rows = JSON.stringify(changes.map((change) => ({ id: change.item.id, ...change })));
+    const rows = JSON.stringify(changes.map(rowOf));
     await tx
       .insert(items)
       .select(
-        sql`select ${id}::uuid, * from json_to_recordset(${rows}::json) as change(id uuid, cursor bigint, item json)`,
+        sql`select ${id}::uuid, * from json_to_recordset(${rows}::json) as change(id uuid, cursor bigint, item json, memory text)`,
       )
       .onConflictDoUpdate({
         target: [items.accountId, items.id],
-        set: { cursor: sql`excluded.stamp`, item: sql`excluded.item` },
+        set: {
+          cursor: sql`excluded.stamp`,
+          item: sql`excluded.item`,
+          memory: sql`excluded.memory`,
+        },
       });
 
     if (removedIds.length > 0) {

@@ -1,5 +1,6 @@
+import { describeDay } from "@desktally/core/days";
 import type { HostView } from "@desktally/core/pairing/host";
-import { titleOf } from "@desktally/core/phrases";
+import { dotted, titleOf } from "@desktally/core/phrases";
 import { Row } from "@desktally/ui/controls/Row";
 import { Banner } from "@desktally/ui/display/Banner";
 import { Card } from "@desktally/ui/display/Card";
@@ -7,7 +8,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useStore } from "zustand";
 import { useAttempt } from "../../../hooks/useAttempt";
 import { useSlotDetails } from "../../../hooks/useClasses";
-import { useServices } from "../../../hooks/useServices";
+import { useServices, useToday } from "../../../hooks/useServices";
 import type { Pairing } from "../../../state/pairing";
 import { isLive } from "../../../state/session";
 import type { Navigation } from "../../../types/routes";
@@ -29,7 +30,9 @@ export function SessionNews({ pairing, session }: { pairing: Pairing; session: H
   const attempt = useAttempt();
   const link = useStore(pairing.store);
   const { slot, grant, submission } = session;
-  const title = useSlotDetails(slot)?.title ?? titleOf(grant.className, grant.subject);
+  const today = useToday();
+  const names = useSlotDetails(slot)?.title ?? titleOf(grant.className, grant.subject);
+  const title = dotted(names, slot.date !== today && describeDay(slot.date, today));
 
   function open() {
     if (submission) navigation.navigate("Review");

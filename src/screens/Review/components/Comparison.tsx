@@ -1,6 +1,6 @@
 import { describeDay, type Day } from "@desktally/core/days";
 import { counted, describeScore, dotted, isolate } from "@desktally/core/phrases";
-import { differingSeats, fillBlanks, onSavedRoster, type Seats } from "@desktally/core/seats";
+import { differingSeats, fillBlanks, withSavedSeats, type Seats } from "@desktally/core/seats";
 import { Banner } from "@desktally/ui/display/Banner";
 import { Button } from "@desktally/ui/controls/Button";
 import { Header } from "@desktally/ui/layout/Header";
@@ -39,19 +39,18 @@ export function Comparison({ details, date, submission, saved, discardButton }: 
   const today = useToday();
   const { reviewed } = submission;
   const marking = useMarking({
-    initial: onSavedRoster(reviewed, saved ?? reviewed),
+    initial: withSavedSeats(reviewed, saved ?? reviewed, details.classRoom),
     keep: session.revise,
   });
   // Sync may change the record's roster while Review is open.
   useEffect(() => {
-    if (saved) marking.replace(onSavedRoster(marking.current(), saved));
-  }, [marking, saved]);
+    if (saved) marking.replace(withSavedSeats(marking.current(), saved, details.classRoom));
+  }, [marking, saved, details.classRoom]);
   const seats = useStore(marking.store, (state) => state.seats);
   const differing = saved ? differingSeats(saved, seats) : [];
   const perRow = details.classRoom.seatsPerRow;
   const subtitle = dotted(details.title, describeDay(date, today));
-  const leftMarksOut =
-    saved && fillBlanks(submission.seats, saved) !== onSavedRoster(submission.seats, saved);
+  const leftMarksOut = saved && fillBlanks(submission.seats, saved) !== submission.seats;
 
   async function confirm(agreed?: Seats): Promise<void> {
     const marks = marking.current();
