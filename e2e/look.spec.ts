@@ -136,6 +136,10 @@ inEveryLook((inspect) => {
       await visitHelper("helper-waiting", [], "Show your teacher this safety code");
       await visit("session-request", [], "Approve");
       await visit("session-counting", ["Approve"], "Counting…");
+      helper.line.cut();
+      await visit("session-gone", [], "has disconnected");
+      helper.line.mend();
+      await helper.sees(/^Connected$/);
       await visitHelper("helper-count", ["Mark all submitted", /^Seat 9,/], "27/28");
       await visitHelper("helper-submit", ["Submit"], "Submit this count?");
       await visitHelper("helper-done", ["Submit count"], "Your teacher has the count");
@@ -152,8 +156,15 @@ inEveryLook((inspect) => {
       const account = await openAccount(server.url, await teacher.token());
       const items = await account.pullAll();
       const classRoom = items.find(({ kind }) => kind === "class");
+      await account.push(deletionOf(classRoom, []));
+      await teacher.comeBack();
+      server.switches.status = 401;
+      await teacher.comeBack();
+      await visit("sync-stopped", [], "The class 7B was kept");
+      server.switches.status = null;
+      await teacher.relaunch();
       await teacher.openClass();
-      await account.push(deletionOf(classRoom, items));
+      await account.push(deletionOf(classRoom, items, 2));
       await teacher.comeBack();
       await visit("sync-deleted", [], "This class has been deleted");
       await visit("session-deleted", ["Back", /^Review helper result/], "Math has been deleted");

@@ -12,7 +12,7 @@ import type { Db } from "./database";
 import { dropDraft, findDraft, putDraft } from "./drafts";
 import { putEntity, removeEntity, requireEntity } from "./edits";
 import { findRow } from "./rows";
-import { records, subjects, versions } from "./schema";
+import { classes, records, subjects, versions } from "./schema";
 
 export interface RecordFilter {
   classId?: string;
@@ -64,8 +64,12 @@ export async function countRecords(db: Db, filter: RecordFilter) {
 export const findRecord = (db: Db, slot: Slot) => findRow(db, records, recordIdOf(slot));
 
 export async function saveRecord(db: Db, record: CheckRecord) {
-  await requireEntity(db, "class", record.classId);
-  await requireEntity(db, "subject", record.subjectId);
+  const parents = await db
+    .select({ id: subjects.id })
+    .from(subjects)
+    .innerJoin(classes, eq(classes.id, subjects.classId))
+    .where(eq(subjects.id, record.subjectId));
+  if (parents.length === 0) throw new Error("This class or subject has been deleted.");
   await putEntity(db, "record", record);
 }
 

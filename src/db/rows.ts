@@ -28,15 +28,14 @@ export async function putRows<T extends Keyed>(
 ) {
   if (rows.length === 0) return;
   const columns = Object.entries(getTableColumns(table));
-  const names = sql.join(
-    columns.map(([, column]) => sql.identifier(column.name)),
-    sql`, `,
-  );
-  const cells = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(", "));
+  const list = (itemOf: (name: string, index: number) => string) =>
+    sql.raw(columns.map(([, column], index) => itemOf(`"${column.name}"`, index)).join(", "));
+  const names = list((name) => name);
+  const cells = list((_, index) => `value ->> ${index}`);
   const values = rows.map((row) => columns.map(([key]) => row[key]));
-  const updated = sql.raw(columns.map(([, column]) => `excluded."${column.name}"`).join(", "));
+  // Without a WHERE, SQLite would read ON as the start of a join.
   await db.run(
     sql`insert into ${table} (${names}) select ${cells} from ${each(values)} where true
-      on conflict (id) do update set (${names}) = (${updated})`,
+      on conflict (id) do update set (${names}) = (${list((name) => `excluded.${name}`)})`,
   );
 }

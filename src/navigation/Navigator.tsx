@@ -8,7 +8,6 @@ import { ClassDetail } from "../screens/ClassDetail";
 import { ClassEditor } from "../screens/ClassEditor";
 import { Classes } from "../screens/Classes";
 import { Export } from "../screens/Export";
-import { HelperSession } from "../screens/HelperSession";
 import { History } from "../screens/History";
 import { Review } from "../screens/Review";
 import { Settings } from "../screens/Settings";
@@ -17,6 +16,10 @@ import type { Routes } from "../types/routes";
 import { SessionWatcher } from "./SessionWatcher";
 
 const Stack = createNativeStackNavigator<Routes>();
+
+/** Launch does not wait for this screen's QR code and SVG libraries. */
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const loadHelperSession = () => require("../screens/HelperSession").HelperSession;
 
 export function Navigator() {
   const navigation = useNavigationContainerRef<Routes>();
@@ -39,7 +42,7 @@ export function Navigator() {
         <Stack.Screen name="History" component={History} />
         <Stack.Screen name="Export" component={Export} />
         <Stack.Screen name="Settings" component={Settings} />
-        <Stack.Screen name="HelperSession" component={HelperSession} />
+        <Stack.Screen name="HelperSession" getComponent={loadHelperSession} />
         <Stack.Screen name="Review" component={Review} />
       </Stack.Navigator>
       <SessionWatcher navigation={navigation} />

@@ -6,18 +6,16 @@ import { Button } from "@desktally/ui/controls/Button";
 import { Empty } from "@desktally/ui/display/Empty";
 import { Header } from "@desktally/ui/layout/Header";
 import { IconButton } from "@desktally/ui/controls/IconButton";
-import { Inline } from "@desktally/ui/layout/Layout";
 import { Reveal } from "@desktally/ui/layout/Reveal";
 import { Screen } from "@desktally/ui/layout/Screen";
-import { useOverlays } from "@desktally/ui/overlays/useOverlays";
 import { useRecoveryKeySheet } from "../../components/RecoveryKeySheet";
-import { ReorderList } from "../../components/ReorderList";
 import { LoadingOrFailed } from "../../components/LoadingOrFailed";
 import { RestoreBanner } from "../../components/RestoreBanner";
 import { useClasses } from "../../hooks/useClasses";
 import { useHelperSession, useServices, useToday } from "../../hooks/useServices";
 import type { RouteProps } from "../../types/routes";
 import { ClassCard } from "./components/ClassCard";
+import { ListActions, NewClassButton } from "./components/ListActions";
 import { SessionNews } from "./components/SessionNews";
 import { SyncAdvice } from "./components/SyncAdvice";
 import { SyncNotices } from "./components/SyncNotices";
@@ -26,7 +24,6 @@ import { useRecentRecords } from "./functions/useRecentRecords";
 
 export function Classes({ navigation, route }: RouteProps<"Classes">) {
   const today = useToday();
-  const { sheet } = useOverlays();
   const { sync, pairing } = useServices();
   const session = useHelperSession();
   const askForKey = useRecoveryKeySheet();
@@ -44,14 +41,6 @@ export function Classes({ navigation, route }: RouteProps<"Classes">) {
     .flatMap(({ id }) => subjectsOf.get(id) ?? [])
     .filter(({ id }) => checkedIds.has(id)).length;
   const subtitle = dotted(formatDay(today, "heading"), checked > 0 && `${checked} checked`);
-  const newClass = (
-    <Button
-      icon="add"
-      label="New class"
-      look={classes.length > 0 ? "dashed" : "filled"}
-      onPress={() => navigation.navigate("ClassEditor", { purpose: "new" })}
-    />
-  );
 
   return (
     <Screen
@@ -69,7 +58,7 @@ export function Classes({ navigation, route }: RouteProps<"Classes">) {
           }
         />
       }
-      footer={classes.length === 0 && newClass}
+      footer={classes.length === 0 && <NewClassButton look="filled" />}
     >
       {sync && (
         <>
@@ -109,29 +98,9 @@ export function Classes({ navigation, route }: RouteProps<"Classes">) {
       ) : (
         <LoadingOrFailed query={records} />
       )}
-      {classes.length > 0 && records.data && newClass}
-      <Inline wrap>
-        {classes.length > 1 && (
-          <Button
-            grow
-            look="bare"
-            tone="muted"
-            icon="swap-vertical"
-            label="Reorder"
-            onPress={() => sheet("Reorder classes", () => <ReorderList />, { body: "rows" })}
-          />
-        )}
-        {archived > 0 && (
-          <Button
-            grow
-            look="bare"
-            tone="muted"
-            icon="archive-outline"
-            label={`Archived (${archived})`}
-            onPress={() => navigation.navigate("Archive")}
-          />
-        )}
-      </Inline>
+      {(records.data || records.failed) && (
+        <ListActions active={classes.length} archived={archived} />
+      )}
     </Screen>
   );
 }

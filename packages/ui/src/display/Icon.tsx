@@ -6,10 +6,12 @@ import type { Tone } from "../tokens";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
+const SIZES = [12, 14, 16, 18, 20, 22, 64] as const;
+
 interface Props {
   name: IconName;
   style?: TextStyle;
-  size?: number;
+  size?: (typeof SIZES)[number];
   tone?: Tone;
 }
 
@@ -19,12 +21,16 @@ export const Icon = memo(function Icon({ name, size = 20, tone = "muted", style 
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[styles.glyph, useInks()[tone], { fontSize: size }, style]}
+      style={[styles.glyph, useInks()[tone], sizes[size], style]}
     >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );
 });
+
+const sizes = StyleSheet.create(
+  Object.fromEntries(SIZES.map((fontSize) => [fontSize, { fontSize }])),
+);
 
 const styles = StyleSheet.create({
   glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: "none" },

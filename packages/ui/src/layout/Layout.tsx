@@ -12,13 +12,25 @@ export function Stack({ gap = "sm", fill, style, ...rest }: Props) {
 }
 
 export function Inline({
+  gap = "sm",
+  fill,
   wrap,
   spread,
   style,
   ...rest
 }: Props & { wrap?: boolean; spread?: boolean }) {
   return (
-    <Stack {...rest} style={[styles.inline, wrap && styles.wrap, spread && styles.spread, style]} />
+    <View
+      {...rest}
+      style={[
+        gaps[gap],
+        fill && styles.fill,
+        styles.inline,
+        wrap && styles.wrap,
+        spread && styles.spread,
+        style,
+      ]}
+    />
   );
 }
 

@@ -52,18 +52,16 @@ function Body({ children }: { children: ReactNode }) {
   const viewport = useNewViewport();
   const { frame, scroller, onScroll } = viewport;
   return (
-    <View ref={frame} collapsable={false} style={styles.frame}>
-      <ThumbArea style={styles.frame}>
-        <ScrollView
-          ref={scroller}
-          onScroll={onScroll}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.body}
-        >
-          <ViewportContext value={viewport}>{children}</ViewportContext>
-        </ScrollView>
-      </ThumbArea>
-    </View>
+    <ThumbArea ref={frame} style={styles.frame}>
+      <ScrollView
+        ref={scroller}
+        onScroll={onScroll}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.body}
+      >
+        <ViewportContext value={viewport}>{children}</ViewportContext>
+      </ScrollView>
+    </ThumbArea>
   );
 }
 

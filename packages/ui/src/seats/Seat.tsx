@@ -60,7 +60,7 @@ export const Seat = memo(function Seat({
       role="button"
       aria-label={`Seat ${seat}, ${look === "active" ? look : STATE_WORDS[look]}${flagged ? ", differs" : ""}`}
       aria-disabled={disabled}
-      tabIndex={disabled ? -1 : 0}
+      focusable={!disabled}
       // Android sends this for a key or TalkBack. React Native's TypeScript types leave it out.
       {...{ onClick: click }}
       onAccessibilityTap={press}
@@ -73,7 +73,7 @@ export const Seat = memo(function Seat({
         style={[
           styles.number,
           ink,
-          withGlyph && !glyph && styles.aboveNoGlyph,
+          withGlyph && styles.aboveGlyph,
           look === "vacant" && styles.struck,
           thin && styles.thinNumber,
         ]}
@@ -114,8 +114,8 @@ const useStyles = themed((palette) => ({
   struck: { fontWeight: "400", textDecorationLine: "line-through" },
   thin: { borderRadius: radius.strip },
   thinNumber: { fontSize: 11, lineHeight: 14 },
-  glyph: { height: GLYPH_HEIGHT, lineHeight: GLYPH_HEIGHT },
-  aboveNoGlyph: { marginBottom: GLYPH_HEIGHT },
+  glyph: { position: "absolute", top: "50%", marginTop: 3, lineHeight: GLYPH_HEIGHT },
+  aboveGlyph: { marginBottom: GLYPH_HEIGHT },
   flag: {
     position: "absolute",
     bottom: -4,

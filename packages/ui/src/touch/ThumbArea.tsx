@@ -14,8 +14,13 @@ export const FingersContext = createContext<Fingers | null>(null);
 const AreaContext = createContext<RefObject<View | null> | null>(null);
 
 /** A part of a screen whose controls take overlapping taps, as far as they are not scrolled out of it. */
-export function ThumbArea({ children, ...rest }: ViewProps) {
-  const area = useRef<View>(null);
+export function ThumbArea({
+  children,
+  ref,
+  ...rest
+}: ViewProps & { ref?: RefObject<View | null> }) {
+  const own = useRef<View>(null);
+  const area = ref ?? own;
   return (
     <View ref={area} collapsable={false} {...rest}>
       <AreaContext value={area}>{children}</AreaContext>

@@ -45,7 +45,7 @@ export function DayList({ records, filter }: { records: CheckRecord[]; filter: R
     <FlatList
       data={records}
       renderItem={renderRecord}
-      initialNumToRender={7}
+      initialNumToRender={6}
       windowSize={5}
       contentContainerStyle={groupedList}
     />
