@@ -218,7 +218,8 @@ test.describe("a second phone", () => {
     await second.enterKey(token);
     await teacher.openClass("7-1", "Edit class");
     await second.openClass("7-1", "Edit class", "One more", "Save");
-    await second.sees("31 seats");
+    // The editor shows the new count too, before it is saved.
+    await second.sees("Helper session", "31 seats");
     await second.relaunch();
     await second.token();
     await teacher.comeBack();
