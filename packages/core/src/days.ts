@@ -52,19 +52,28 @@ const PATTERNS = {
   dayAndMonth: "d MMMM",
   short: "d MMM",
   weekday: "EEE",
+  dayOfMonth: "d",
 };
 
-export const formatDay = (day: Day, style: keyof typeof PATTERNS = "full") =>
-  format(noonOf(day), PATTERNS[style]);
+/** A list names the same few days again and again, and formatting one is slow. */
+const formatted: Record<string, string> = {};
+
+export function formatDay(day: Day, style: keyof typeof PATTERNS = "full") {
+  const key = `${day} ${style}`;
+  formatted[key] ??= format(noonOf(day), PATTERNS[style]);
+  return formatted[key];
+}
 
 /** "Mon 3" in the month of `near`, and otherwise "Mon 24 Feb". */
-export const nameDayNear = (day: Day, near: Day) =>
-  format(noonOf(day), day.slice(0, 7) === near.slice(0, 7) ? "EEE d" : "EEE d MMM");
+export function nameDayNear(day: Day, near: Day) {
+  const style = day.slice(0, 7) === near.slice(0, 7) ? "dayOfMonth" : "short";
+  return `${formatDay(day, "weekday")} ${formatDay(day, style)}`;
+}
 
 /** "Today, 4 March", "Mon, 3 March", or "3 March 2024" in another year. */
 export function describeDay(day: Day, today: Day): string {
   if (day.slice(0, 4) !== today.slice(0, 4)) return formatDay(day);
-  return format(noonOf(day), day === today ? "'Today', d MMMM" : "EEE, d MMMM");
+  return `${day === today ? "Today" : formatDay(day, "weekday")}, ${formatDay(day, "dayAndMonth")}`;
 }
 
 /** "Today, 4 March, 08:05" */
