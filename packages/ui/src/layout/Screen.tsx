@@ -56,6 +56,7 @@ function Body({ children }: { children: ReactNode }) {
       <ScrollView
         ref={scroller}
         onScroll={onScroll}
+        scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.body}
       >
