@@ -39,3 +39,18 @@ test("Save counts straight after Keep my marks", async ({ teacher }) => {
   await teacher.whileStorageIsBusy(() => teacher.tap("Keep my marks", "Save"));
   await teacher.sees("Math 27/28");
 });
+
+test("a list copied straight after a hand-in leaves that item out", async ({
+  teacher,
+  context,
+}) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await teacher.saveCheck([3, 9]);
+  await teacher.tap(/^Still owed in/);
+  await teacher.whileStorageIsBusy(async () => {
+    await teacher.item(/^Seat 9/).click();
+    await teacher.tap("Copy the list");
+  });
+  await teacher.sees("Copied");
+  expect((await teacher.clipboard()).split("\n").slice(1)).toEqual(["Seat 3: Math (4 Mar)"]);
+});

@@ -1,6 +1,6 @@
 import { formatDay, lastDays } from "@desktally/core/days";
 import { fullLabel } from "@desktally/core/labels";
-import { countItems, describeOwed, OWED_DAYS } from "@desktally/core/owed";
+import { countItems, describeOwed, listBySeat, OWED_DAYS } from "@desktally/core/owed";
 import { counted, dotted } from "@desktally/core/phrases";
 import { Button } from "@desktally/ui/controls/Button";
 import { Header } from "@desktally/ui/layout/Header";
@@ -9,9 +9,10 @@ import { useState } from "react";
 import { Deleted } from "../../components/Deleted";
 import { LoadingOrFailed } from "../../components/LoadingOrFailed";
 import { RestoreBanner } from "../../components/RestoreBanner";
+import { useAttempt } from "../../hooks/useAttempt";
 import { useClass, useClasses, type ShownClass } from "../../hooks/useClasses";
 import { useCopy } from "../../hooks/useCopy";
-import { useToday } from "../../hooks/useServices";
+import { useServices, useToday } from "../../hooks/useServices";
 import type { RouteProps } from "../../types/routes";
 import { OwedList } from "./components/OwedList";
 import { PeriodChoice } from "./components/PeriodChoice";
@@ -26,6 +27,8 @@ export function StillOwed({ navigation, route }: RouteProps<"StillOwed">) {
 function OwedInClass({ classRoom, onBack }: { classRoom: ShownClass; onBack: () => void }) {
   const { subjects } = useClasses();
   const today = useToday();
+  const { records } = useServices();
+  const attempt = useAttempt();
   const copy = useCopy();
   const [days, setDays] = useState(OWED_DAYS);
   const { query, lists, setHandedIn } = useOwed(classRoom, today, days);
@@ -37,10 +40,16 @@ function OwedInClass({ classRoom, onBack }: { classRoom: ShownClass; onBack: () 
     lists && (owed.length > 0 ? summary : "nothing owed"),
   );
 
-  function copyList() {
-    const start = days > 1 ? `${formatDay(lastDays(days, today).start, "dayAndMonth")} to ` : "";
+  async function copyList() {
+    const range = lastDays(days, today);
+    // Read anew, so that the list names nobody whose hand-in is still being stored.
+    const stored = await records.list({ classId: classRoom.id, range });
+    const lines = listBySeat(classRoom, subjects, stored).map((items) =>
+      describeOwed(items, subjects),
+    );
+    const start = days > 1 ? `${formatDay(range.start, "dayAndMonth")} to ` : "";
     const heading = dotted(classRoom.label, "Still owed", start + formatDay(today));
-    return copy([heading, ...owed.map((items) => describeOwed(items, subjects))].join("\n"));
+    await copy([heading, ...lines].join("\n"));
   }
 
   return (
@@ -52,7 +61,7 @@ function OwedInClass({ classRoom, onBack }: { classRoom: ShownClass; onBack: () 
           icon="copy-outline"
           label="Copy the list"
           disabled={owed.length === 0}
-          onPress={copyList}
+          onPress={() => attempt(copyList, "Could not copy")}
         />
       }
     >
