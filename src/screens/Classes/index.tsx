@@ -6,7 +6,6 @@ import { Button } from "@desktally/ui/controls/Button";
 import { Empty } from "@desktally/ui/display/Empty";
 import { Header } from "@desktally/ui/layout/Header";
 import { IconButton } from "@desktally/ui/controls/IconButton";
-import { Reveal } from "@desktally/ui/layout/Reveal";
 import { Screen } from "@desktally/ui/layout/Screen";
 import { useRecoveryKeySheet } from "../../components/RecoveryKeySheet";
 import { LoadingOrFailed } from "../../components/LoadingOrFailed";
@@ -14,7 +13,7 @@ import { RestoreBanner } from "../../components/RestoreBanner";
 import { useClasses } from "../../hooks/useClasses";
 import { useHelperSession, useServices, useToday } from "../../hooks/useServices";
 import type { RouteProps } from "../../types/routes";
-import { ClassCard } from "./components/ClassCard";
+import { ClassList } from "./components/ClassList";
 import { ListActions, NewClassButton } from "./components/ListActions";
 import { SessionNews } from "./components/SessionNews";
 import { SyncAdvice } from "./components/SyncAdvice";
@@ -33,7 +32,6 @@ export function Classes({ navigation, route }: RouteProps<"Classes">) {
   const classes = all.classes.filter(isActive);
   const archived = all.classes.length - classes.length;
   const subjectsOf = groupBy(all.subjects.filter(isActive), ({ classId }) => classId);
-  const recordsOf = groupBy(records.data ?? [], ({ classId }) => classId);
   const checkedIds = new Set(
     records.data?.filter(({ date }) => date === today).map(({ subjectId }) => subjectId),
   );
@@ -41,6 +39,7 @@ export function Classes({ navigation, route }: RouteProps<"Classes">) {
     .flatMap(({ id }) => subjectsOf.get(id) ?? [])
     .filter(({ id }) => checkedIds.has(id)).length;
   const subtitle = dotted(formatDay(today, "heading"), checked > 0 && `${checked} checked`);
+  const actions = <ListActions active={classes.length} archived={archived} />;
 
   return (
     <Screen
@@ -69,7 +68,7 @@ export function Classes({ navigation, route }: RouteProps<"Classes">) {
       )}
       {pairing && session && <SessionNews pairing={pairing} session={session} />}
       <UnfinishedChecks />
-      {classes.length === 0 ? (
+      {classes.length === 0 && (
         <Empty
           icon="grid-outline"
           title={archived > 0 ? "Add this year’s first class" : "Add your first class"}
@@ -84,23 +83,19 @@ export function Classes({ navigation, route }: RouteProps<"Classes">) {
             />
           )}
         </Empty>
-      ) : records.data ? (
-        classes.map((classRoom) => (
-          <Reveal key={classRoom.id} when={classRoom.id === route.params?.savedId}>
-            <ClassCard
-              classRoom={classRoom}
-              subjects={subjectsOf.get(classRoom.id) ?? []}
-              records={recordsOf.get(classRoom.id) ?? []}
-              today={today}
-            />
-          </Reveal>
-        ))
-      ) : (
-        <LoadingOrFailed query={records} />
       )}
-      {(records.data || records.failed) && (
-        <ListActions active={classes.length} archived={archived} />
+      {records.data && (
+        <ClassList
+          classes={classes}
+          subjectsOf={subjectsOf}
+          records={records.data}
+          today={today}
+          savedId={route.params?.savedId}
+          footer={actions}
+        />
       )}
+      {!records.data && classes.length > 0 && <LoadingOrFailed query={records} />}
+      {records.failed && actions}
     </Screen>
   );
 }

@@ -21,12 +21,17 @@ interface Tick {
   status: Outstanding;
 }
 
+/** The ticks that are stored, and have not been taken back. */
+const standingTicks = (ticks: Tick[], records: CheckRecord[]) =>
+  ticks.filter(({ recordId, seat, status }) =>
+    records.some(({ id, seats }) => id === recordId && stateAt(seats, seat) === HANDED_IN[status]),
+  );
+
 /** A record as it was before this screen's ticks, so that ticked items keep their place. */
 function beforeTicks(record: CheckRecord, ticks: Tick[]) {
   let { seats } = record;
   for (const { recordId, seat, status } of ticks) {
-    if (recordId === record.id && stateAt(seats, seat) === HANDED_IN[status])
-      seats = withStatus(seats, seat, status);
+    if (recordId === record.id) seats = withStatus(seats, seat, status);
   }
   return seats === record.seats ? record : { ...record, seats };
 }
@@ -41,14 +46,14 @@ export function useOwed(classRoom: ShownClass, today: Day, days: number) {
 
   const lists = useMemo(() => {
     if (!records) return undefined;
-    const stored = new Map(records.map(({ id, seats }) => [id, seats]));
-    const listed = records.map((record) => beforeTicks(record, ticks));
+    const standing = standingTicks(ticks, records);
+    const listed = records.map((record) => beforeTicks(record, standing));
     const rowsOf = (status: Outstanding) =>
       listBySeat(classRoom, subjects, listed, status).map((items): OwedRow => {
-        const ticked = items.records.filter(
-          ({ id }) => stateAt(stored.get(id)!, items.seat) !== status,
+        const ticked = standing.filter(
+          (tick) => tick.seat === items.seat && tick.status === status,
         );
-        return { ...items, status, tickedIds: ticked.map(({ id }) => id) };
+        return { ...items, status, tickedIds: ticked.map(({ recordId }) => recordId) };
       });
     return {
       owed: listBySeat(classRoom, subjects, records),
