@@ -132,7 +132,10 @@ test("a hand-in changes one seat of the stored record and of its draft, and no s
   });
 });
 
-test("taking a hand-in back gives the draft its own mark again", async () => {
+test.each([
+  ["a hand-in", [true, false]],
+  ["a hand-in that was tapped again while it was stored", [true, true, false]],
+])("taking back %s gives the draft its own mark again", async (_, taps) => {
   const { slot, write, read, records } = await openClass();
   const draft = { ...slot, seats: "esss", startedFrom: "nsss" };
   await write(async (db) => {
@@ -140,7 +143,7 @@ test("taking a hand-in back gives the draft its own mark again", async () => {
     await putDraft(db, draft);
   });
   const setHandedIn = records.startHandIns();
-  for (const handedIn of [true, false]) await setHandedIn(1, "notSubmitted", [slot], handedIn);
+  for (const handedIn of taps) await setHandedIn(1, "notSubmitted", [slot], handedIn);
   expect(await read((db) => findDraft(db, slot))).toMatchObject(draft);
 });
 

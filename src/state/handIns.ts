@@ -7,7 +7,7 @@ import type { Storage } from "./storage";
 /** One round of ticking off. Each action changes the seat in all of its records, or in none. */
 export function startHandIns({ write }: Storage) {
   /** The unsaved marks that hand-ins replaced, for taking those back. */
-  const replaced = new Map<string, Status | undefined>();
+  const replaced = new Map<string, Status>();
   const keyOf = (seat: number, { subjectId, date }: Slot) => `${seat} ${subjectId} ${date}`;
 
   return function setHandedIn(seat: number, status: Outstanding, slots: Slot[], handedIn: boolean) {
@@ -16,9 +16,13 @@ export function startHandIns({ write }: Storage) {
       async (db) => {
         for (const slot of slots) {
           const key = keyOf(seat, slot);
-          if (handedIn)
-            replaced.set(key, await changeSeat(db, slot, { seat, from: status, to: done }));
-          else await changeSeat(db, slot, { seat, from: done, to: status }, replaced.get(key));
+          if (handedIn) {
+            const unsaved = await changeSeat(db, slot, { seat, from: status, to: done });
+            if (unsaved) replaced.set(key, unsaved);
+          } else {
+            await changeSeat(db, slot, { seat, from: done, to: status }, replaced.get(key));
+            replaced.delete(key);
+          }
         }
       },
       { syncs: true, outdates: [...slots, "drafts"] },
