@@ -1,4 +1,4 @@
-import type { Item } from "@desktally/core/sync/items";
+import { isParentTombstone, type Item } from "@desktally/core/sync/items";
 import { supersedes } from "@desktally/core/sync/lineage";
 import type { PullResult } from "@desktally/core/sync/wire";
 import type { Version } from "../contents";
@@ -36,7 +36,7 @@ async function takeNewer(db: Db, items: Item[], own: Map<string, Version>) {
 
 /** Stores a page's items with its cursor. Resolves to whether a class, subject or record changed. */
 export async function storePulledPage(db: Db, items: Item[], { next, more, totals }: PullResult) {
-  const ordinary = items.filter(({ kind, content }) => content || kind === "record");
+  const ordinary = items.filter((item) => !isParentTombstone(item));
   const own = await findRows(
     db,
     versions,
@@ -45,7 +45,7 @@ export async function storePulledPage(db: Db, items: Item[], { next, more, total
   const taken = await takeNewer(db, ordinary, own);
   // These come last, since what they would take depends on all that happened before them.
   for (const item of items) {
-    if (item.content || item.kind === "record") continue;
+    if (!isParentTombstone(item)) continue;
     if (!(await keepAgainst(db, item.kind, item))) await adoptItems(db, [item], own);
   }
 

@@ -37,7 +37,10 @@ export const isListed = (item: Item): item is ListedItem =>
   item.kind !== "record" && item.content !== null;
 
 /** A class's or subject's tombstone, which stands for its children too. */
-export const isParentTombstone = (item: Item) => item.kind !== "record" && item.content === null;
+export const isParentTombstone = (
+  item: Item,
+): item is Exclude<Item, { kind: "record" }> & { content: null } =>
+  item.kind !== "record" && item.content === null;
 
 export const isUnchangedCopy = (item: Lineage) => item.baseUpdatedAt === item.updatedAt;
 
